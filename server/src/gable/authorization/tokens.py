@@ -1,0 +1,64 @@
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.authorization.caller import Caller
+from gable.core.clock import get_current_time
+from gable.core.errors import UnauthenticatedError
+from gable.core.settings import Settings
+from gable.models.accounts import User, UserSession
+
+SIGNING_ALGORITHM = "HS256"
+SESSION_IDLE_TIMEOUT = timedelta(days=30)
+LAST_USED_UPDATE_INTERVAL = timedelta(hours=1)
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
+def build_unauthenticated_error() -> UnauthenticatedError:
+    return UnauthenticatedError("unauthenticated", "Sign in to continue.")
+
+
+async def issue_session_token(session: AsyncSession, *, user: User, settings: Settings) -> str:
+    user_session = UserSession(user_id=user.id)
+    session.add(user_session)
+    await session.flush()
+    claims = {"sub": user.auth_id, "sid": str(user_session.id)}
+    return jwt.encode(claims, load_signing_key(settings), SIGNING_ALGORITHM)
+
+
+async def authenticate_token(session: AsyncSession, *, token: str, settings: Settings) -> Caller:
+    try:
+        claims = jwt.decode(token, load_signing_key(settings), [SIGNING_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise build_unauthenticated_error() from error
+
+    session_id = UUID(claims["sid"])
+    current_time = get_current_time()
+    result = await session.execute(
+        select(User.id, User.org_id, User.role, User.active, UserSession.last_used_at)
+        .join(UserSession)
+        .where(
+            UserSession.id == session_id,
+            UserSession.last_used_at > current_time - SESSION_IDLE_TIMEOUT,
+            User.auth_id == claims["sub"],
+        )
+    )
+    user = result.one_or_none()
+    if user is None:
+        raise build_unauthenticated_error()
+    if not user.active:
+        raise UnauthenticatedError("deactivated", "Your account has been deactivated.")
+
+    if current_time - user.last_used_at > LAST_USED_UPDATE_INTERVAL:
+        await session.execute(
+            update(UserSession)
+            .where(UserSession.id == session_id)
+            .values(last_used_at=current_time)
+        )
+    return Caller(user_id=user.id, org_id=user.org_id, role=user.role, session_id=session_id)

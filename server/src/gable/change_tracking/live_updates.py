@@ -1,0 +1,26 @@
+from collections.abc import Iterable
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, func, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+NOTIFICATION_CHANNEL = "gable_updates"
+
+
+class UpdateTopic(StrEnum):
+    SURVEYS = auto()
+    PROPERTIES = auto()
+    RATES = auto()
+    USERS = auto()
+    HAZARD_CASES = auto()
+    RENEWAL_COSTS = auto()
+
+
+async def publish_update(
+    session: AsyncSession, *, topic: UpdateTopic, org_id: UUID, user_ids: Iterable[UUID] = ()
+) -> None:
+    """On commit, notify the administrators of `org_id` and each user in `user_ids`."""
+    payloads = [f"{audience_id}:{topic}" for audience_id in {org_id, *user_ids}]
+    payload = func.unnest(literal(payloads, ARRAY(Text))).column_valued()
+    await session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, payload)))

@@ -1,0 +1,24 @@
+from pathlib import Path
+
+from pydantic import DirectoryPath, Field, HttpUrl, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: HttpUrl
+    photo_directory: Path
+    web_directory: DirectoryPath | None = None
+    app_download_url: HttpUrl | None = None
+
+    @property
+    def public_origin(self) -> str:
+        return str(self.public_url).removesuffix(self.public_url.path or "")
