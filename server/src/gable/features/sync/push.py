@@ -1,0 +1,83 @@
+from collections.abc import Sequence
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.authorization.caller import Caller
+from gable.authorization.survey_scope import build_survey_not_found_error
+from gable.change_tracking.survey_changes import mark_surveys_changed
+from gable.change_tracking.survey_history import append_survey_events
+from gable.features.sync.op_errors import (
+    OpConflictError,
+    OpError,
+    SurveyReadOnlyError,
+    SurveyReassignedError,
+)
+from gable.features.sync.op_parsing import InvalidOp, parse_op
+from gable.features.sync.push_state import PushState, get_survey_id, load_push_state
+from gable.features.sync.push_writes import update_surveys, upsert_records
+from gable.features.sync.record_ops import apply_record_op
+from gable.features.sync.rejected_records import clear_rejected_records, report_rejected_records
+from gable.features.sync.schemas import OpOutcome, OpResult, SurveyStatusOp, SyncOp
+from gable.features.sync.status_ops import apply_status_op
+from gable.schemas.errors import ErrorResponse
+
+
+async def push_ops(
+    session: AsyncSession, *, caller: Caller, raw_ops: Sequence[object]
+) -> list[OpResult]:
+    ops = [parse_op(raw_op) for raw_op in raw_ops]
+    valid_ops = [op for op in ops if not isinstance(op, InvalidOp)]
+    state = await load_push_state(session, caller=caller, ops=valid_ops)
+    results = [apply_op(state, op) for op in ops]
+    await save_push_state(session, state)
+    return results
+
+
+def apply_op(state: PushState, op: SyncOp | InvalidOp) -> OpResult:
+    if isinstance(op, InvalidOp):
+        if op.survey_id in state.surveys:
+            state.surveys[op.survey_id].has_rejected_op = True
+        return build_rejection(op, op.error)
+
+    survey = state.surveys.get(get_survey_id(op))
+    if survey is None:
+        return build_rejection(op, ErrorResponse.model_validate(build_survey_not_found_error()))
+
+    try:
+        if isinstance(op, SurveyStatusOp):
+            apply_status_op(state, survey, op)
+        else:
+            apply_record_op(state, survey, op)
+    except OpConflictError as error:
+        # survey.row is shared, so the response shows it as the whole batch leaves it.
+        return OpResult(
+            id=op.id, outcome=OpOutcome.CONFLICT, error=error.response, current_survey=survey.row
+        )
+    except OpError as error:
+        survey.has_rejected_op = True
+        is_survey_closed = isinstance(error, SurveyReassignedError | SurveyReadOnlyError)
+        if is_survey_closed and not isinstance(op, SurveyStatusOp):
+            state.undeliverable_ops.append(op)
+        return build_rejection(op, error.response)
+
+    state.applied_ops.append(op)
+    return OpResult(id=op.id, outcome=OpOutcome.APPLIED, error=None, current_survey=None)
+
+
+def build_rejection(op: SyncOp | InvalidOp, error: ErrorResponse) -> OpResult:
+    return OpResult(id=op.id, outcome=OpOutcome.REJECTED, error=error, current_survey=None)
+
+
+async def save_push_state(session: AsyncSession, state: PushState) -> None:
+    caller = state.caller
+    # A replay also marks its survey changed, so the next pull repairs any row that one skipped.
+    survey_ids = {get_survey_id(op) for op in state.applied_ops}
+
+    await upsert_records(session, state.changed_records)
+    await update_surveys(session, [state.surveys[survey_id] for survey_id in survey_ids])
+    await append_survey_events(session, actor_id=caller.user_id, events=state.events)
+    await clear_rejected_records(
+        session, caller=caller, record_ids=[op.entity_id for op in state.applied_ops]
+    )
+    await report_rejected_records(session, caller=caller, ops=state.undeliverable_ops)
+    await mark_surveys_changed(session, org_id=caller.org_id, survey_ids=survey_ids)

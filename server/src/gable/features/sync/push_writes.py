@@ -1,0 +1,61 @@
+"""Writes the outcome of a push with one statement for each table."""
+
+from collections.abc import Collection
+from typing import Any
+
+from sqlalchemy import update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.features.sync.push_state import RecordRowsByEntity, SurveyState
+from gable.models.enums import RecordEntity
+from gable.models.records import RECORD_MODELS
+from gable.models.surveys import PRIORITY_TOTAL_COLUMNS, Survey
+
+PUSHED_SURVEY_FIELDS = (
+    "id",
+    "status",
+    "version",
+    "rate_set_id",
+    "return_comment",
+    "started_at",
+    "completed_at",
+    "cancelled_at",
+    "repair_total_pence",
+    "no_access_count",
+)
+
+
+async def upsert_records(session: AsyncSession, changed_records: RecordRowsByEntity) -> None:
+    connection = await session.connection()
+    for entity, model in RECORD_MODELS.items():
+        rows = list(changed_records[entity].values())
+        if not rows:
+            continue
+        statement = insert(model)
+        await connection.execute(
+            statement.on_conflict_do_update(
+                index_elements=[model.id],
+                set_={name: statement.excluded[name] for name in rows[0]},
+                where=model.survey_id == statement.excluded.survey_id,
+            ),
+            rows,
+        )
+
+
+def build_survey_row(survey: SurveyState) -> dict[str, Any]:
+    row = {name: getattr(survey.row, name) for name in PUSHED_SURVEY_FIELDS}
+    lines = survey.list_records(RecordEntity.REPAIR_LINE)
+    for priority, column in PRIORITY_TOTAL_COLUMNS.items():
+        totals = [line["line_total_pence"] for line in lines if line["priority"] == priority]
+        row[column.key] = sum(totals) if totals else None
+    return row
+
+
+async def update_surveys(session: AsyncSession, surveys: Collection[SurveyState]) -> None:
+    for survey in surveys:
+        lines = survey.list_records(RecordEntity.REPAIR_LINE)
+        survey.row.repair_total_pence = sum(line["line_total_pence"] for line in lines)
+        survey.row.no_access_count = len(survey.list_records(RecordEntity.NO_ACCESS_VISIT))
+    if surveys:
+        await session.execute(update(Survey), [build_survey_row(survey) for survey in surveys])
