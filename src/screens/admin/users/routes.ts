@@ -1,0 +1,3 @@
+import type { AdminRoute } from '@/screens/routeDefinitions';
+
+export const userRoutes: AdminRoute[] = [];

@@ -1,0 +1,3 @@
+import type { SurveyorRoute } from '@/screens/routeDefinitions';
+
+export const captureRoutes: SurveyorRoute[] = [];
