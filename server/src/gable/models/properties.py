@@ -1,6 +1,7 @@
+import re
 from datetime import datetime
 
-from sqlalchemy import Computed, Index, UniqueConstraint, false
+from sqlalchemy import ColumnElement, Computed, Index, UniqueConstraint, and_, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gable.models.base import Base, InsertTime, NaturallyOrderedText, OrganisationId, PrimaryKey
@@ -37,7 +38,22 @@ class Property(Base):
     deleted: Mapped[bool] = mapped_column(server_default=false())
     search_text: Mapped[str] = mapped_column(
         Computed(
-            "lower(reference || ' ' || address || ' ' || replace(postcode, ' ', ''))",
+            "lower(translate(reference || ' ' || address, '''’', '')"
+            " || ' ' || replace(postcode, ' ', ''))",
             persisted=True,
         )
     )
+
+
+def match_property_search(search: str) -> ColumnElement[bool]:
+    """Match properties whose reference, address or postcode contains every word of `search`."""
+    words = re.sub("['’]", "", search).replace(",", " ").lower().split()
+    conditions = []
+    for word in words:
+        # "2 alder" must not match 12 Alder Close, or every reference that contains a 2.
+        # The last word can be incomplete while the user types.
+        if word != words[-1] and re.fullmatch("[0-9]{1,3}", word):
+            conditions.append(Property.search_text.regexp_match(rf"\m{word}[a-z]?\M"))
+        else:
+            conditions.append(Property.search_text.contains(word, autoescape=True))
+    return and_(true(), *conditions)

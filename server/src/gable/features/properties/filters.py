@@ -1,0 +1,62 @@
+from typing import Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+from sqlalchemy import ColumnElement
+
+from gable.core.database import match_any_id
+from gable.models.enums import PropertyType
+from gable.models.properties import Property, match_property_search
+from gable.schemas.base import ApiModel
+from gable.schemas.fields import SUPPORTED_YEARS, ElementKey, Grade, ShortText
+
+MAX_SELECTED_IDS = 5000
+
+
+class PropertyFilter(ApiModel):
+    search: ShortText = ""
+    property_type: PropertyType | None = None
+    element: ElementKey | None = None
+    grade: Grade | None = None
+    renewal_year: int | None = Field(default=None, ge=SUPPORTED_YEARS[0], le=SUPPORTED_YEARS[-1])
+    severe_damp: bool = False
+    not_surveyed: bool = False
+    deleted: bool = False
+
+
+class PropertySelection(ApiModel):
+    """The properties in `ids`, or every property that matches `filter`."""
+
+    ids: list[UUID] | None = Field(default=None, min_length=1, max_length=MAX_SELECTED_IDS)
+    filter: PropertyFilter | None = None
+
+    @model_validator(mode="after")
+    def check_one_selector(self) -> Self:
+        if (self.ids is None) == (self.filter is None):
+            raise ValueError("Send exactly one of ids and filter.")
+        return self
+
+
+def build_property_conditions(
+    *, org_id: UUID, property_filter: PropertyFilter
+) -> list[ColumnElement[bool]]:
+    conditions = [
+        Property.org_id == org_id,
+        Property.deleted == property_filter.deleted,
+        match_property_search(property_filter.search),
+    ]
+    if property_filter.property_type:
+        conditions.append(Property.property_type == property_filter.property_type)
+    return conditions
+
+
+def build_selection_conditions(
+    *, org_id: UUID, selection: PropertySelection
+) -> list[ColumnElement[bool]]:
+    """Match the selected properties that are not deleted."""
+    conditions = build_property_conditions(
+        org_id=org_id, property_filter=selection.filter or PropertyFilter()
+    )
+    if selection.ids is not None:
+        conditions.append(match_any_id(Property.id, selection.ids))
+    return [*conditions, ~Property.deleted]

@@ -1,0 +1,91 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.core.errors import NotFoundError
+from gable.features.properties.filters import build_property_conditions
+from gable.features.properties.schemas import PropertyDetail, PropertyListQuery, PropertySurvey
+from gable.models.accounts import User
+from gable.models.portfolio import ElementCondition
+from gable.models.properties import Property
+from gable.models.surveys import Survey
+from gable.reference_data.elements import ALL_KEYS
+from gable.schemas.pagination import Page
+from gable.schemas.properties import PropertySummary
+
+SORT_COLUMNS = {
+    "reference": Property.reference,
+    "address": Property.address,
+    "postcode": Property.postcode,
+    "propertyType": Property.property_type,
+    "buildYear": Property.build_year,
+    "bedrooms": Property.bedrooms,
+    "lastStockSurveyAt": Property.last_stock_survey_at,
+}
+
+
+async def count_properties(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
+    result = await session.execute(select(func.count()).select_from(Property).where(*conditions))
+    return result.scalar_one()
+
+
+async def list_properties(
+    session: AsyncSession, *, org_id: UUID, query: PropertyListQuery
+) -> Page[PropertySummary]:
+    conditions = build_property_conditions(org_id=org_id, property_filter=query)
+    column = SORT_COLUMNS[query.sort]
+    order = column.asc() if query.direction == "asc" else column.desc()
+    if column.nullable:
+        # NULL sorts as the lowest value, so "never surveyed" precedes the oldest survey.
+        order = order.nulls_first() if query.direction == "asc" else order.nulls_last()
+    properties = await session.scalars(
+        select(Property)
+        .where(*conditions)
+        .order_by(order, Property.reference)
+        .offset(query.offset)
+        .limit(query.page_size)
+    )
+    return Page[PropertySummary](
+        items=properties.all(), total_count=await count_properties(session, *conditions)
+    )
+
+
+async def get_property(
+    session: AsyncSession, *, org_id: UUID, property_id: UUID, lock: bool = False
+) -> Property:
+    statement = select(Property).where(Property.id == property_id, Property.org_id == org_id)
+    if lock:
+        statement = statement.with_for_update(key_share=True)
+    property_ = await session.scalar(statement)
+    if property_ is None:
+        raise NotFoundError("not_found", "This property could not be found.")
+    return property_
+
+
+async def list_property_surveys(
+    session: AsyncSession, *conditions: ColumnElement[bool], limit: int | None = None
+) -> list[PropertySurvey]:
+    result = await session.execute(
+        select(Survey.__table__, Property.address, User.display_name.label("surveyor_name"))
+        .join(Property, Property.id == Survey.property_id)
+        .join(User, User.id == Survey.surveyor_id)
+        .where(*conditions)
+        .order_by(Survey.created_at.desc(), Survey.id)
+        .limit(limit)
+    )
+    return [PropertySurvey.model_validate(row) for row in result]
+
+
+async def get_property_detail(
+    session: AsyncSession, *, org_id: UUID, property_id: UUID
+) -> PropertyDetail:
+    property_ = await get_property(session, org_id=org_id, property_id=property_id)
+    conditions = await session.scalars(
+        select(ElementCondition).where(ElementCondition.property_id == property_id)
+    )
+    return PropertyDetail(
+        **dict(PropertySummary.model_validate(property_)),
+        conditions=sorted(conditions, key=lambda condition: ALL_KEYS.index(condition.element)),
+        surveys=await list_property_surveys(session, Survey.property_id == property_id),
+    )
