@@ -5,6 +5,10 @@ from pydantic import Field, model_validator
 from sqlalchemy import ColumnElement
 
 from gable.core.database import match_any_id
+from gable.features.portfolio.property_conditions import (
+    build_element_condition,
+    build_not_surveyed_condition,
+)
 from gable.models.enums import PropertyType
 from gable.models.properties import Property, match_property_search
 from gable.schemas.base import ApiModel
@@ -22,6 +26,12 @@ class PropertyFilter(ApiModel):
     severe_damp: bool = False
     not_surveyed: bool = False
     deleted: bool = False
+
+    @model_validator(mode="after")
+    def check_element_given(self) -> Self:
+        if self.element is None and (self.grade or self.renewal_year):
+            raise ValueError("Choose an element to filter by grade or renewal year.")
+        return self
 
 
 class PropertySelection(ApiModel):
@@ -47,6 +57,17 @@ def build_property_conditions(
     ]
     if property_filter.property_type:
         conditions.append(Property.property_type == property_filter.property_type)
+    if property_filter.element:
+        conditions.append(
+            build_element_condition(
+                org_id=org_id,
+                element=property_filter.element,
+                grade=property_filter.grade,
+                renewal_year=property_filter.renewal_year,
+            )
+        )
+    if property_filter.not_surveyed:
+        conditions.append(build_not_surveyed_condition())
     return conditions
 
 

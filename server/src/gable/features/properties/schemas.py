@@ -47,8 +47,8 @@ class PropertyUpdate(ApiModel):
     address: RequiredShortText | MISSING = MISSING
     postcode: Postcode | MISSING = MISSING
     property_type: PropertyType | MISSING = MISSING
-    build_year: BuildYear | None | MISSING = MISSING
-    bedrooms: BedroomCount | None | MISSING = MISSING
+    build_year: BuildYear | MISSING | None = MISSING
+    bedrooms: BedroomCount | MISSING | None = MISSING
     access_notes: LongText | MISSING = MISSING
 
 

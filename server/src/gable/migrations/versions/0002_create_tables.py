@@ -95,7 +95,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "lower(reference || ' ' || address || ' ' || replace(postcode, ' ', ''))",
+                "lower(translate(reference || ' ' || address, '''’', '') || ' ' || replace(postcode, ' ', ''))",
                 persisted=True,
             ),
             nullable=False,
