@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -6,6 +7,9 @@ from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_not_found_error
 from gable.change_tracking.survey_changes import mark_surveys_changed
 from gable.change_tracking.survey_history import append_survey_events
+from gable.features.hazard_cases.emergency_mail import enqueue_emergency_mail
+from gable.features.hazard_cases.finding_changes import FindingChange, list_finding_changes
+from gable.features.hazard_cases.updates import update_hazard_cases
 from gable.features.sync.op_errors import (
     OpConflictError,
     OpError,
@@ -13,24 +17,36 @@ from gable.features.sync.op_errors import (
     SurveyReassignedError,
 )
 from gable.features.sync.op_parsing import InvalidOp, parse_op
-from gable.features.sync.push_state import PushState, get_survey_id, load_push_state
+from gable.features.sync.push_state import PushState, RecordRow, get_survey_id, load_push_state
 from gable.features.sync.push_writes import update_surveys, upsert_records
 from gable.features.sync.record_ops import apply_record_op
 from gable.features.sync.rejected_records import clear_rejected_records, report_rejected_records
 from gable.features.sync.schemas import OpOutcome, OpResult, SurveyStatusOp, SyncOp
 from gable.features.sync.status_ops import apply_status_op
+from gable.models.enums import RecordEntity
 from gable.schemas.errors import ErrorResponse
 
 
 async def push_ops(
-    session: AsyncSession, *, caller: Caller, raw_ops: Sequence[object]
+    session: AsyncSession, *, caller: Caller, raw_ops: Sequence[object], public_origin: str = ""
 ) -> list[OpResult]:
     ops = [parse_op(raw_op) for raw_op in raw_ops]
     valid_ops = [op for op in ops if not isinstance(op, InvalidOp)]
     state = await load_push_state(session, caller=caller, ops=valid_ops)
+    previous_findings = index_safety_findings(state)
     results = [apply_op(state, op) for op in ops]
-    await save_push_state(session, state)
+    finding_changes = list_finding_changes(previous_findings, index_safety_findings(state))
+    await save_push_state(session, state, finding_changes, public_origin)
     return results
+
+
+def index_safety_findings(state: PushState) -> dict[UUID, RecordRow]:
+    return {
+        record_id: row
+        for survey in state.surveys.values()
+        for entity in (RecordEntity.DAMP_FINDING, RecordEntity.HAZARD)
+        for record_id, row in survey.records[entity].items()
+    }
 
 
 def apply_op(state: PushState, op: SyncOp | InvalidOp) -> OpResult:
@@ -68,7 +84,12 @@ def build_rejection(op: SyncOp | InvalidOp, error: ErrorResponse) -> OpResult:
     return OpResult(id=op.id, outcome=OpOutcome.REJECTED, error=error, current_survey=None)
 
 
-async def save_push_state(session: AsyncSession, state: PushState) -> None:
+async def save_push_state(
+    session: AsyncSession,
+    state: PushState,
+    finding_changes: Sequence[FindingChange],
+    public_origin: str,
+) -> None:
     caller = state.caller
     # A replay also marks its survey changed, so the next pull repairs any row that one skipped.
     survey_ids = {get_survey_id(op) for op in state.applied_ops}
@@ -80,4 +101,6 @@ async def save_push_state(session: AsyncSession, state: PushState) -> None:
         session, caller=caller, record_ids=[op.entity_id for op in state.applied_ops]
     )
     await report_rejected_records(session, caller=caller, ops=state.undeliverable_ops)
+    case_ids = await update_hazard_cases(session, org_id=caller.org_id, changes=finding_changes)
+    await enqueue_emergency_mail(session, case_ids=case_ids, public_origin=public_origin)
     await mark_surveys_changed(session, org_id=caller.org_id, survey_ids=survey_ids)

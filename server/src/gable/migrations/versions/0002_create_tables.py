@@ -694,7 +694,24 @@ def upgrade() -> None:
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("survey_id", sa.Uuid(), nullable=False),
         sa.Column("hazard_id", sa.Uuid(), nullable=True),
-        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("damp_finding_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "emergency",
+                "significant",
+                "severe_damp",
+                name="hazardcasekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("found_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "opened_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("escalated_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("make_safe_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("tenant_summary_due_date", sa.Date(), nullable=False),
         sa.Column("safety_work_due_date", sa.Date(), nullable=True),
@@ -702,7 +719,11 @@ def upgrade() -> None:
         sa.Column("made_safe_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("preventative_work_begun_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_by_id", sa.Uuid(), nullable=True),
         sa.Column("closing_note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["closed_by_id"], ["users.id"], name=op.f("fk_hazard_cases_closed_by_id")
+        ),
         sa.ForeignKeyConstraint(
             ["hazard_id"], ["hazards.id"], name=op.f("fk_hazard_cases_hazard_id")
         ),
@@ -713,18 +734,31 @@ def upgrade() -> None:
             ["survey_id"], ["surveys.id"], name=op.f("fk_hazard_cases_survey_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_hazard_cases")),
-        sa.UniqueConstraint(
-            "survey_id",
-            "hazard_id",
-            name=op.f("uq_hazard_cases_survey_id_hazard_id"),
-            postgresql_nulls_not_distinct=True,
-        ),
     )
-    op.create_index(op.f("ix_hazard_cases_org_id"), "hazard_cases", ["org_id"], unique=False)
+    op.create_index(
+        op.f("ix_hazard_cases_org_id_closed_at"),
+        "hazard_cases",
+        ["org_id", "closed_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_hazard_cases_open",
+        "hazard_cases",
+        ["survey_id", "hazard_id"],
+        unique=True,
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_hazard_cases_org_id"), table_name="hazard_cases")
+    op.drop_index(
+        "uq_hazard_cases_open",
+        table_name="hazard_cases",
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_hazard_cases_org_id_closed_at"), table_name="hazard_cases")
     op.drop_table("hazard_cases")
     op.drop_index(op.f("ix_survey_events_survey_id"), table_name="survey_events")
     op.drop_table("survey_events")
