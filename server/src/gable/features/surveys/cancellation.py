@@ -12,13 +12,13 @@ from gable.change_tracking.survey_changes import lock_surveys, mark_surveys_chan
 from gable.core.database import match_any_id
 from gable.core.errors import ConflictError
 from gable.features.surveys.updates import (
-    build_state_error,
-    is_survey_open,
+    check_property_not_deleted,
+    check_survey_states,
     lock_survey,
     lock_survey_property,
     update_surveys_with_event,
 )
-from gable.models.enums import SurveyEventKind, SurveyStatus
+from gable.models.enums import OPEN_STATUSES, SurveyEventKind, SurveyStatus
 from gable.models.surveys import Survey
 
 
@@ -26,14 +26,7 @@ async def cancel_surveys(
     session: AsyncSession, *, caller: Caller, surveys: Sequence[Survey], reason: str
 ) -> None:
     """Cancel all of the locked `surveys`, or none if any is approved or already cancelled."""
-    refused_counts = {
-        "approved": sum(survey.status == SurveyStatus.APPROVED for survey in surveys),
-        "cancelled": sum(survey.cancelled_at is not None for survey in surveys),
-    }
-    for state, count in refused_counts.items():
-        if count:
-            raise build_state_error(state=state, refused_count=count, selected_count=len(surveys))
-
+    check_survey_states(surveys, refused_statuses=[SurveyStatus.APPROVED])
     survey_ids = [survey.id for survey in surveys]
     await write_cancellation(session, caller, survey_ids, reason)
     await mark_surveys_changed(session, org_id=caller.org_id, survey_ids=survey_ids)
@@ -46,7 +39,11 @@ async def cancel_property_surveys(
     surveys = await lock_surveys(
         session, match_any_id(Survey.property_id, property_ids), build_survey_scope(caller)
     )
-    open_ids = [survey.id for survey in surveys if is_survey_open(survey)]
+    open_ids = [
+        survey.id
+        for survey in surveys
+        if survey.status in OPEN_STATUSES and not survey.cancelled_at
+    ]
     await write_cancellation(session, caller, open_ids, "The property was deleted.")
     await mark_surveys_changed(
         session, org_id=caller.org_id, survey_ids=[survey.id for survey in surveys]
@@ -73,8 +70,7 @@ async def reinstate_survey(
     survey = await lock_survey(session, caller=caller, survey_id=survey_id)
     if survey.cancelled_at is None:
         raise ConflictError("invalid_state", "This survey is not cancelled.")
-    if property_.deleted:
-        raise ConflictError("property_deleted", "This property is deleted. Restore it first.")
+    check_property_not_deleted(property_)
 
     await update_surveys_with_event(
         session,

@@ -8,9 +8,8 @@ from sqlalchemy.sql.selectable import Exists
 from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_scope
 from gable.core.clock import get_current_time, get_uk_date, get_uk_day_start
-from gable.features.surveys.property_search import build_search_conditions
 from gable.models.enums import OPEN_STATUSES, RepairPriority, SurveyStatus, SurveyType
-from gable.models.properties import Property
+from gable.models.properties import Property, match_property_search
 from gable.models.surveys import PRIORITY_TOTAL_COLUMNS, Survey
 from gable.models.sync import RejectedRecord
 from gable.schemas.base import ApiModel
@@ -57,8 +56,8 @@ def build_survey_conditions(
         *build_visibility_conditions(survey_filter),
         *build_date_conditions(survey_filter),
     ]
-    if search_conditions := build_search_conditions(survey_filter.search):
-        conditions.append(match_property(*search_conditions))
+    if survey_filter.search:
+        conditions.append(match_property(match_property_search(survey_filter.search)))
     if survey_filter.type:
         conditions.append(Survey.type == survey_filter.type)
     if survey_filter.status:

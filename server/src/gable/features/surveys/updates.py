@@ -1,6 +1,6 @@
 """Steps that every administrator's change to a survey shares."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -13,25 +13,41 @@ from gable.change_tracking.survey_changes import lock_surveys
 from gable.change_tracking.survey_history import NewSurveyEvent, append_survey_events
 from gable.core.database import match_any_id
 from gable.core.errors import ConflictError
-from gable.models.enums import OPEN_STATUSES, SurveyEventKind
+from gable.features.surveys.details import get_survey_detail
+from gable.models.enums import SurveyEventKind, SurveyStatus
 from gable.models.properties import Property
 from gable.models.surveys import Survey
+from gable.schemas.surveys import SurveyDetail
 
 
-def is_survey_open(survey: Survey) -> bool:
-    return survey.status in OPEN_STATUSES and survey.cancelled_at is None
+def check_survey_states(
+    surveys: Sequence[Survey], *, refused_statuses: Collection[SurveyStatus]
+) -> None:
+    """Raise ConflictError if any of `surveys` is cancelled or has one of `refused_statuses`."""
+    refused_states = [
+        "cancelled" if survey.cancelled_at else survey.status
+        for survey in surveys
+        if survey.cancelled_at or survey.status in refused_statuses
+    ]
+    if not refused_states:
+        return
 
-
-def build_state_error(*, state: str, refused_count: int, selected_count: int) -> ConflictError:
-    """Build the error for a change that `refused_count` surveys in `state` prevent."""
-    if selected_count == 1:
-        return ConflictError("invalid_state", f"This survey has already been {state}.")
-    verb = "has" if refused_count == 1 else "have"
-    return ConflictError(
+    states = " or ".join(sorted(set(refused_states)))
+    if len(surveys) == 1:
+        raise ConflictError("invalid_state", f"This survey has already been {states}.")
+    verb = "has" if len(refused_states) == 1 else "have"
+    raise ConflictError(
         "invalid_state",
-        f"Nothing was changed, because {refused_count:,} of the {selected_count:,} surveys "
-        f"{verb} already been {state}.",
+        f"Nothing was changed, because {len(refused_states):,} of the {len(surveys):,} surveys "
+        f"{verb} already been {states}.",
     )
+
+
+def check_property_not_deleted(property_: Property) -> None:
+    if property_.deleted:
+        raise ConflictError(
+            "property_deleted", f"{property_.address} has been deleted. Restore it first."
+        )
 
 
 async def lock_survey(session: AsyncSession, *, caller: Caller, survey_id: UUID) -> Survey:
@@ -73,3 +89,11 @@ async def update_surveys_with_event(
     )
     events = [NewSurveyEvent(survey_id, event_kind, comment) for survey_id in survey_ids]
     await append_survey_events(session, actor_id=caller.user_id, events=events)
+
+
+async def reload_survey_detail(
+    session: AsyncSession, *, caller: Caller, survey_id: UUID
+) -> SurveyDetail:
+    # Set-based updates bypass the identity map, so the locked instances are stale.
+    session.expire_all()
+    return await get_survey_detail(session, caller=caller, survey_id=survey_id)

@@ -1,0 +1,51 @@
+from sqlalchemy import exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.authorization.caller import Caller
+from gable.core.database import match_any_id
+from gable.features.bulk_work.checks import check_all_found, check_survey_count
+from gable.features.bulk_work.schemas import MAX_BULK_SURVEYS, BulkAssignment, BulkAssignmentResult
+from gable.features.properties.filters import build_selection_conditions
+from gable.features.surveys.creation import insert_surveys
+from gable.features.surveys.filters import build_open_condition
+from gable.models.properties import Property
+from gable.models.surveys import Survey
+
+
+async def assign_surveys(
+    session: AsyncSession, *, caller: Caller, assignment: BulkAssignment
+) -> BulkAssignmentResult:
+    conditions = build_selection_conditions(org_id=caller.org_id, selection=assignment.selection)
+    has_open_survey = exists().where(
+        Survey.property_id == Property.id, Survey.type == assignment.type, build_open_condition()
+    )
+    # Counting first refuses an oversized selection without locking it.
+    count_result = await session.execute(select(func.count()).where(*conditions, ~has_open_survey))
+    check_survey_count(count_result.scalar_one())
+
+    locked_ids = list(
+        await session.scalars(
+            select(Property.id)
+            .where(*conditions)
+            .order_by(Property.id)
+            .with_for_update(key_share=True)
+        )
+    )
+    check_all_found(assignment.selection.ids, found_count=len(locked_ids), noun="properties")
+
+    # Only a statement that starts after the lock sees the surveys of a concurrent assignment.
+    locked = (
+        select(Property).where(match_any_id(Property.id, locked_ids)).order_by(Property.reference)
+    )
+    skipped_properties = await session.scalars(
+        locked.where(has_open_survey).limit(MAX_BULK_SURVEYS)
+    )
+    properties = await session.scalars(locked.where(~has_open_survey))
+    survey_ids = await insert_surveys(
+        session, caller=caller, properties=properties.all(), assignment=assignment
+    )
+    return BulkAssignmentResult(
+        created_count=len(survey_ids),
+        skipped_count=len(locked_ids) - len(survey_ids),
+        skipped_properties=skipped_properties.all(),
+    )

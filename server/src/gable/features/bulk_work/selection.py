@@ -1,0 +1,28 @@
+from collections.abc import Sequence
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.authorization.caller import Caller
+from gable.authorization.survey_scope import build_survey_scope
+from gable.change_tracking.survey_changes import lock_surveys
+from gable.core.database import match_any_id
+from gable.features.bulk_work.checks import check_all_found, check_survey_count
+from gable.features.bulk_work.schemas import SurveySelection
+from gable.features.surveys.filters import build_survey_conditions
+from gable.models.surveys import Survey
+
+
+async def lock_selected_surveys(
+    session: AsyncSession, *, caller: Caller, selection: SurveySelection
+) -> Sequence[Survey]:
+    if selection.filter:
+        conditions = build_survey_conditions(caller, selection.filter)
+    else:
+        conditions = [build_survey_scope(caller), match_any_id(Survey.id, selection.ids or [])]
+    count_result = await session.execute(select(func.count(Survey.id)).where(*conditions))
+    check_survey_count(count_result.scalar_one())
+
+    surveys = await lock_surveys(session, *conditions)
+    check_all_found(selection.ids, found_count=len(surveys), noun="surveys")
+    return surveys
