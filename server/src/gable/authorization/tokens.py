@@ -24,6 +24,10 @@ def build_unauthenticated_error() -> UnauthenticatedError:
     return UnauthenticatedError("unauthenticated", "Sign in to continue.")
 
 
+def build_deactivated_error() -> UnauthenticatedError:
+    return UnauthenticatedError("deactivated", "Your account has been deactivated.")
+
+
 async def issue_session_token(session: AsyncSession, *, user: User, settings: Settings) -> str:
     user_session = UserSession(user_id=user.id)
     session.add(user_session)
@@ -53,7 +57,7 @@ async def authenticate_token(session: AsyncSession, *, token: str, settings: Set
     if user is None:
         raise build_unauthenticated_error()
     if not user.active:
-        raise UnauthenticatedError("deactivated", "Your account has been deactivated.")
+        raise build_deactivated_error()
 
     if current_time - user.last_used_at > LAST_USED_UPDATE_INTERVAL:
         await session.execute(

@@ -11,4 +11,12 @@ class MailMessage:
     body: str
 
 
+class MailDeliveryError(Exception):
+    """Raised by a MailSender. Its message holds no address, so it is safe to log."""
+
+
+class RecipientRefusedError(MailDeliveryError):
+    """The mail server permanently refused the recipient, so a retry cannot succeed."""
+
+
 MailSender = Callable[[MailMessage], Awaitable[None]]

@@ -1,6 +1,7 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import uuid4
 
+from sqlalchemy import false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gable.models.base import Base, InsertTime, OrganisationId, PrimaryKey, UserId
@@ -26,6 +27,7 @@ class User(Base):
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[InsertTime]
+    has_signed_in: Mapped[bool] = mapped_column(server_default=false())
     last_synced_at: Mapped[datetime | None]
 
 
@@ -35,3 +37,26 @@ class UserSession(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserId] = mapped_column(index=True)
     last_used_at: Mapped[InsertTime]
+
+
+class SignInState(Base):
+    """The current code and wrong-code counts of an address, which may belong to no user."""
+
+    __tablename__ = "sign_in_states"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str | None]
+    code_issued_at: Mapped[datetime | None]
+    wrong_code_count: Mapped[int] = mapped_column(server_default="0")
+    locked_until: Mapped[datetime | None]
+    daily_wrong_code_count: Mapped[int] = mapped_column(server_default="0")
+    last_wrong_code_date: Mapped[date | None]
+
+
+class UnknownAddressCodeCount(Base):
+    """The number of codes requested in one hour for addresses that belong to no user."""
+
+    __tablename__ = "unknown_address_code_counts"
+
+    hour_start: Mapped[datetime] = mapped_column(primary_key=True)
+    request_count: Mapped[int]
