@@ -39,6 +39,23 @@ def upgrade() -> None:
         op.f("ix_queued_mail_next_attempt_at"), "queued_mail", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "sign_in_states",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("code_issued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("wrong_code_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("daily_wrong_code_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("last_wrong_code_date", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_states")),
+    )
+    op.create_table(
+        "unknown_address_code_counts",
+        sa.Column("hour_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("hour_start", name=op.f("pk_unknown_address_code_counts")),
+    )
+    op.create_table(
         "condition_counts",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("element", sa.Text(), nullable=False),
@@ -172,6 +189,7 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column("has_signed_in", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_users_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
@@ -803,6 +821,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_properties_org_id_reference"), table_name="properties")
     op.drop_table("properties")
     op.drop_table("condition_counts")
+    op.drop_table("unknown_address_code_counts")
+    op.drop_table("sign_in_states")
     op.drop_index(op.f("ix_queued_mail_next_attempt_at"), table_name="queued_mail")
     op.drop_table("queued_mail")
     op.drop_table("organisations")
