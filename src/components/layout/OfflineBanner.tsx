@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useIsConnected } from '@/hooks/useIsConnected';
+import { palette, space } from '@/theme/tokens';
+
+export function OfflineBanner({ message }: { message: string }): ReactElement | null {
+  if (useIsConnected()) {
+    return null;
+  }
+  return (
+    <Row role="status" aria-live="polite" style={styles.banner}>
+      <Icon name="wifi-off" size={18} color={palette.inverseText} />
+      <Text weight="medium" tone="inverse" style={styles.message}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: palette.text },
+  message: { flex: 1 },
+});
