@@ -15,6 +15,8 @@ export interface SessionConnection {
   /** Ends the session after a 401, and shows the reason on the sign-in screen. */
   expireSession(failure: RequestFailure): void;
   signOut(): Promise<void>;
+  /** True from sign-out or expiry onwards, before the signed-in screens unmount. */
+  hasEnded(): boolean;
 }
 
 export interface ActiveSession {
