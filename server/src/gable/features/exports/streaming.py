@@ -1,0 +1,47 @@
+import codecs
+import csv
+from collections.abc import AsyncIterator, Iterable
+from io import StringIO
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.responses import StreamingResponse
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.core.clock import get_current_time, get_uk_date
+from gable.core.dependencies import begin_transaction
+from gable.features.exports.cells import ExportStatement
+
+ROWS_PER_CHUNK = 1000
+
+# scope="request" keeps the transaction, and its cursor, open until the response has been sent.
+StreamingSession = Annotated[AsyncSession, Depends(begin_transaction, scope="request")]
+
+
+def encode_rows(rows: Iterable[Iterable[object]]) -> bytes:
+    buffer = StringIO()
+    csv.writer(buffer).writerows(rows)
+    return buffer.getvalue().encode()
+
+
+async def stream_csv(
+    session: AsyncSession, statement: ExportStatement, *, name: str
+) -> StreamingResponse:
+    connection = await session.connection()
+    result = await connection.stream(statement)
+
+    async def generate_chunks() -> AsyncIterator[bytes]:
+        # Without a byte order mark, Excel decodes the file as Windows-1252.
+        yield codecs.BOM_UTF8 + encode_rows([result.keys()])
+        async for rows in result.partitions(ROWS_PER_CHUNK):
+            yield encode_rows(rows)
+
+    file_name = f"gable-{name}-{get_uk_date(get_current_time())}.csv"
+    return StreamingResponse(
+        generate_chunks(),
+        media_type="text/csv",
+        headers={
+            "Content-Disposition": f'attachment; filename="{file_name}"',
+            "Cache-Control": "no-store",
+        },
+    )
