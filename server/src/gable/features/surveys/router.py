@@ -38,7 +38,7 @@ async def create_survey(
     caller: AdminCaller, session: DatabaseSession, body: NewSurvey
 ) -> SurveyDetail:
     survey_id = await creation.create_survey(session, caller=caller, new_survey=body)
-    return await get_survey_detail(session, caller=caller, survey_id=id)
+    return await get_survey_detail(session, caller=caller, survey_id=survey_id)
 
 
 @router.get("/{id}")
