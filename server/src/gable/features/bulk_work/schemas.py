@@ -11,11 +11,15 @@ from gable.schemas.base import ApiModel
 MAX_BULK_SURVEYS = 5000
 
 
+class StrictSurveyFilter(SurveyFilter, extra="forbid"):
+    """Refuses an unknown field, which would otherwise widen the selection silently."""
+
+
 class SurveySelection(ApiModel):
     """The surveys in `ids`, or every survey that matches `filter`."""
 
     ids: list[UUID] | None = Field(default=None, min_length=1, max_length=MAX_BULK_SURVEYS)
-    filter: SurveyFilter | None = None
+    filter: StrictSurveyFilter | None = None
 
     @model_validator(mode="after")
     def check_one_selector(self) -> Self:
