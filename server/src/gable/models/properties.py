@@ -38,8 +38,7 @@ class Property(Base):
     deleted: Mapped[bool] = mapped_column(server_default=false())
     search_text: Mapped[str] = mapped_column(
         Computed(
-            "lower(translate(reference || ' ' || address, '''’', '')"
-            " || ' ' || replace(postcode, ' ', ''))",
+            "translate(lower(reference||' '||address||' '||replace(postcode,' ','')),'''’','')",
             persisted=True,
         )
     )

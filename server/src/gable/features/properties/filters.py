@@ -5,6 +5,7 @@ from pydantic import Field, model_validator
 from sqlalchemy import ColumnElement
 
 from gable.core.database import match_any_id
+from gable.features.hazard_cases.severe_damp import build_severe_damp_condition
 from gable.features.portfolio.property_conditions import (
     build_element_condition,
     build_not_surveyed_condition,
@@ -66,6 +67,8 @@ def build_property_conditions(
                 renewal_year=property_filter.renewal_year,
             )
         )
+    if property_filter.severe_damp:
+        conditions.append(build_severe_damp_condition())
     if property_filter.not_surveyed:
         conditions.append(build_not_surveyed_condition())
     return conditions

@@ -1,19 +1,24 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from gable.authorization.dependencies import AdminCaller
 from gable.core.dependencies import DatabaseSession
-from gable.features.properties import queries, service
+from gable.features.properties import deletion, importing, queries, service
+from gable.features.properties.filters import PropertySelection
+from gable.features.properties.import_schemas import PropertyImportForm, PropertyImportReport
 from gable.features.properties.schemas import (
     PropertyCreate,
+    PropertyDeletionPreview,
+    PropertyDeletionResult,
     PropertyDetail,
     PropertyListQuery,
     PropertyUpdate,
 )
 from gable.schemas.pagination import Page
 from gable.schemas.properties import PropertySummary
+from gable.spreadsheets.uploads import MAX_IMPORT_BODY_BYTES, describe_import_form, read_import_form
 
 router = APIRouter(prefix="/properties", tags=["properties"])
 
@@ -33,6 +38,20 @@ async def create_property(
     return PropertySummary.model_validate(property_)
 
 
+@router.post(
+    "/import",
+    max_body_size=MAX_IMPORT_BODY_BYTES,
+    openapi_extra=describe_import_form(PropertyImportForm),
+)
+async def import_properties(
+    caller: AdminCaller, session: DatabaseSession, request: Request
+) -> PropertyImportReport:
+    form, source = await read_import_form(request, PropertyImportForm)
+    return await importing.import_properties(
+        session, org_id=caller.org_id, source=source, update_existing=form.update_existing
+    )
+
+
 @router.get("/{id}")
 async def get_property(caller: AdminCaller, session: DatabaseSession, id: UUID) -> PropertyDetail:
     return await queries.get_property_detail(session, org_id=caller.org_id, property_id=id)
@@ -46,3 +65,33 @@ async def update_property(
         session, org_id=caller.org_id, property_id=id, changes=body
     )
     return PropertySummary.model_validate(property_)
+
+
+@router.delete("/{id}", status_code=204)
+async def delete_property(caller: AdminCaller, session: DatabaseSession, id: UUID) -> None:
+    await deletion.delete_property(session, caller=caller, property_id=id)
+
+
+@router.post("/{id}/restore")
+async def restore_property(
+    caller: AdminCaller, session: DatabaseSession, id: UUID
+) -> PropertySummary:
+    property_ = await deletion.restore_property(session, org_id=caller.org_id, property_id=id)
+    return PropertySummary.model_validate(property_)
+
+
+@router.post("/bulk-delete/preview")
+async def preview_property_deletion(
+    caller: AdminCaller, session: DatabaseSession, body: PropertySelection
+) -> PropertyDeletionPreview:
+    return await deletion.preview_deletion(session, org_id=caller.org_id, selection=body)
+
+
+@router.post("/bulk-delete")
+async def delete_properties(
+    caller: AdminCaller, session: DatabaseSession, body: PropertySelection
+) -> PropertyDeletionResult:
+    deleted_count = await deletion.delete_selected_properties(
+        session, caller=caller, selection=body
+    )
+    return PropertyDeletionResult(deleted_count=deleted_count)

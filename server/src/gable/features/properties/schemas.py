@@ -5,19 +5,16 @@ from uuid import UUID
 from pydantic import MISSING, AfterValidator, Field
 
 from gable.features.properties.filters import PropertyFilter
+from gable.features.properties.limits import BEDROOM_COUNTS, BUILD_YEARS, MAX_POSTCODE_LENGTH
 from gable.features.properties.postcodes import normalize_postcode
 from gable.models.enums import PropertyType, SurveyStatus, SurveyType
 from gable.schemas.base import ApiModel
 from gable.schemas.fields import LongText, RequiredShortText, constrain_text
 from gable.schemas.pagination import PageQuery, SortDirection
 from gable.schemas.properties import PropertySummary
+from gable.spreadsheets.identifiers import MAX_IDENTIFIER_LENGTH
 
-MAX_REFERENCE_LENGTH = 50
-MAX_POSTCODE_LENGTH = 20
-BUILD_YEARS = range(1000, 2101)
-BEDROOM_COUNTS = range(100)
-
-Reference = Annotated[str, constrain_text(MAX_REFERENCE_LENGTH, is_required=True)]
+Reference = Annotated[str, constrain_text(MAX_IDENTIFIER_LENGTH, is_required=True)]
 Postcode = Annotated[str, constrain_text(MAX_POSTCODE_LENGTH), AfterValidator(normalize_postcode)]
 BuildYear = Annotated[int, Field(ge=BUILD_YEARS[0], le=BUILD_YEARS[-1])]
 BedroomCount = Annotated[int, Field(ge=BEDROOM_COUNTS[0], le=BEDROOM_COUNTS[-1])]
@@ -87,4 +84,3 @@ class PropertyDeletionPreview(ApiModel):
 
 class PropertyDeletionResult(ApiModel):
     deleted_count: int
-    cancelled_survey_count: int

@@ -22,17 +22,24 @@ async def lock_references(session: AsyncSession, *, org_id: UUID) -> None:
     await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
+async def lock_property_surveys(
+    session: AsyncSession, *, property_ids: Collection[UUID]
+) -> Collection[UUID]:
+    survey_ids = await session.scalars(
+        select(Survey.id)
+        .where(match_any_id(Survey.property_id, property_ids))
+        .order_by(Survey.id)
+        .with_for_update(key_share=True)
+    )
+    return survey_ids.all()
+
+
 async def publish_property_changes(
     session: AsyncSession, *, org_id: UUID, property_ids: Collection[UUID]
 ) -> None:
     """Send the locked properties in `property_ids` to each device that holds their surveys."""
-    survey_ids = await session.scalars(
-        select(Survey.id)
-        .where(match_any_id(Survey.property_id, property_ids), Survey.cancelled_at.is_(None))
-        .order_by(Survey.id)
-        .with_for_update(key_share=True)
-    )
-    await mark_surveys_changed(session, org_id=org_id, survey_ids=survey_ids.all())
+    survey_ids = await lock_property_surveys(session, property_ids=property_ids)
+    await mark_surveys_changed(session, org_id=org_id, survey_ids=survey_ids)
     await publish_update(session, topic=UpdateTopic.PROPERTIES, org_id=org_id)
 
 

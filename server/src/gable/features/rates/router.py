@@ -1,17 +1,77 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query, Request
 
-from gable.authorization.dependencies import AuthenticatedCaller
+from gable.authorization.dependencies import AdminCaller, AuthenticatedCaller
 from gable.core.dependencies import DatabaseSession
-from gable.features.rates import service
-from gable.features.rates.schemas import RateItemPage
+from gable.features.rates import importing, service
+from gable.features.rates.schemas import (
+    RateImportForm,
+    RateImportReport,
+    RateItemPage,
+    RateItemQuery,
+    RateSetSummary,
+)
+from gable.schemas.pagination import Page, PageQuery
+from gable.spreadsheets.uploads import (
+    MAX_IMPORT_BODY_BYTES,
+    describe_import_form,
+    read_import_form,
+)
 
 router = APIRouter(prefix="/rate-sets", tags=["rates"])
 
 
+@router.get("")
+async def list_rate_sets(
+    caller: AdminCaller, session: DatabaseSession, query: Annotated[PageQuery, Query()]
+) -> Page[RateSetSummary]:
+    return await service.list_rate_sets(session, org_id=caller.org_id, query=query)
+
+
+@router.post(
+    "", max_body_size=MAX_IMPORT_BODY_BYTES, openapi_extra=describe_import_form(RateImportForm)
+)
+async def import_rate_set(
+    caller: AdminCaller, session: DatabaseSession, request: Request
+) -> RateImportReport:
+    form, source = await read_import_form(request, RateImportForm)
+    return await importing.import_rate_set(
+        session,
+        org_id=caller.org_id,
+        source=source,
+        name=form.name,
+        adjustment_percent=form.adjustment_percent,
+    )
+
+
 @router.get("/{id}/items")
 async def list_rate_items(
-    caller: AuthenticatedCaller, session: DatabaseSession, id: UUID
+    caller: AuthenticatedCaller,
+    session: DatabaseSession,
+    request: Request,
+    id: UUID,
+    query: Annotated[RateItemQuery, Query()],
 ) -> RateItemPage:
-    return await service.list_rate_items(session, caller=caller, rate_set_id=id)
+    """Return the whole set unless `page` is given."""
+    return await service.list_rate_items(
+        session,
+        caller=caller,
+        rate_set_id=id,
+        query=query,
+        is_paginated="page" in request.query_params,
+    )
+
+
+@router.post("/{id}/activate")
+async def activate_rate_set(
+    caller: AdminCaller, session: DatabaseSession, id: UUID
+) -> RateSetSummary:
+    rate_set = await service.activate_rate_set(session, caller=caller, rate_set_id=id)
+    return RateSetSummary.model_validate(rate_set)
+
+
+@router.delete("/{id}", status_code=204)
+async def delete_rate_set(caller: AdminCaller, session: DatabaseSession, id: UUID) -> None:
+    await service.delete_rate_set(session, caller=caller, rate_set_id=id)

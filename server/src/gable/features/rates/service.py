@@ -1,13 +1,25 @@
+import re
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
-from gable.core.errors import NotFoundError
-from gable.features.rates.schemas import RateItemPage
+from gable.change_tracking.live_updates import UpdateTopic, publish_update
+from gable.core.clock import get_current_time
+from gable.core.errors import ConflictError, NotFoundError
+from gable.features.rates.schemas import RateItemPage, RateItemQuery, RateSetSummary
+from gable.models.accounts import User
 from gable.models.enums import Role
 from gable.models.rates import RateItem, RateSet
+from gable.schemas.pagination import Page, PageQuery
+from gable.spreadsheets.identifiers import build_identifier_key
+
+SORT_COLUMNS = {
+    "code": RateItem.code,
+    "description": RateItem.description,
+    "ratePence": RateItem.rate_pence,
+}
 
 
 async def get_rate_set(session: AsyncSession, *, caller: Caller, rate_set_id: UUID) -> RateSet:
@@ -20,15 +32,88 @@ async def get_rate_set(session: AsyncSession, *, caller: Caller, rate_set_id: UU
     return rate_set
 
 
+async def list_rate_sets(
+    session: AsyncSession, *, org_id: UUID, query: PageQuery
+) -> Page[RateSetSummary]:
+    rate_sets = await session.scalars(
+        select(RateSet)
+        .where(RateSet.org_id == org_id)
+        .order_by(RateSet.active.desc(), RateSet.imported_at.desc(), RateSet.id)
+        .offset(query.offset)
+        .limit(query.page_size)
+    )
+    total_count = await session.scalar(select(func.count()).where(RateSet.org_id == org_id))
+    return Page[RateSetSummary](items=rate_sets.all(), total_count=total_count)
+
+
+def match_exact_code(text: str) -> ColumnElement[bool]:
+    return func.ltrim(func.lower(RateItem.code), "0") == build_identifier_key(text)
+
+
 async def list_rate_items(
-    session: AsyncSession, *, caller: Caller, rate_set_id: UUID
+    session: AsyncSession,
+    *,
+    caller: Caller,
+    rate_set_id: UUID,
+    query: RateItemQuery,
+    is_paginated: bool,
 ) -> RateItemPage:
     rate_set = await get_rate_set(session, caller=caller, rate_set_id=rate_set_id)
-    result = await session.execute(
-        select(RateItem.__table__)
-        .where(RateItem.rate_set_id == rate_set.id)
-        .order_by(RateItem.code)
-    )
+    conditions = [RateItem.rate_set_id == rate_set.id]
+    for word in re.findall(r"[^\s,:;/()-]+", query.search):
+        search_text = RateItem.code + " " + RateItem.description
+        conditions.append(or_(search_text.icontains(word, autoescape=True), match_exact_code(word)))
+
+    statement = select(RateItem.__table__).where(*conditions)
+    if query.search:
+        statement = statement.order_by(match_exact_code(query.search.strip()).desc())
+    column = SORT_COLUMNS[query.sort]
+    order = column.asc() if query.direction == "asc" else column.desc()
+    statement = statement.order_by(order, RateItem.code)
+    if is_paginated:
+        statement = statement.offset(query.offset).limit(query.page_size)
+
+    result = await session.execute(statement)
     return RateItemPage(
-        items=result.mappings().all(), total_count=rate_set.item_count, rate_set=rate_set
+        items=result.mappings().all(),
+        total_count=await session.scalar(select(func.count()).where(*conditions)),
+        rate_set=rate_set,
     )
+
+
+async def lock_rate_sets(session: AsyncSession, *, org_id: UUID) -> None:
+    await session.execute(
+        select(RateSet.id)
+        .where(RateSet.org_id == org_id)
+        .order_by(RateSet.id)
+        .with_for_update(key_share=True)
+    )
+
+
+async def activate_rate_set(session: AsyncSession, *, caller: Caller, rate_set_id: UUID) -> RateSet:
+    await lock_rate_sets(session, org_id=caller.org_id)
+    rate_set = await get_rate_set(session, caller=caller, rate_set_id=rate_set_id)
+    await session.execute(
+        update(RateSet).where(RateSet.org_id == caller.org_id, RateSet.active).values(active=False)
+    )
+    rate_set.active = True
+    rate_set.activated_at = rate_set.activated_at or get_current_time()
+
+    surveyor_ids = await session.scalars(
+        select(User.id).where(User.org_id == caller.org_id, User.role == Role.SURVEYOR, User.active)
+    )
+    await publish_update(
+        session, topic=UpdateTopic.RATES, org_id=caller.org_id, user_ids=surveyor_ids
+    )
+    return rate_set
+
+
+async def delete_rate_set(session: AsyncSession, *, caller: Caller, rate_set_id: UUID) -> None:
+    await lock_rate_sets(session, org_id=caller.org_id)
+    rate_set = await get_rate_set(session, caller=caller, rate_set_id=rate_set_id)
+    if rate_set.activated_at is not None:
+        raise ConflictError(
+            "rate_set_activated", "This rate set has been activated, so it cannot be discarded."
+        )
+    await session.delete(rate_set)
+    await publish_update(session, topic=UpdateTopic.RATES, org_id=caller.org_id)

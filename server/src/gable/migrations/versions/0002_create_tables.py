@@ -112,7 +112,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "lower(translate(reference || ' ' || address, '''’', '') || ' ' || replace(postcode, ' ', ''))",
+                "translate(lower(reference||' '||address||' '||replace(postcode,' ','')),'''’','')",
                 persisted=True,
             ),
             nullable=False,

@@ -1,0 +1,41 @@
+"""Runs a parser in a worker process, so a large file cannot block or exhaust the server."""
+
+import resource
+import sys
+from collections.abc import Callable
+from typing import TypeVar
+
+from anyio import BrokenWorkerProcess, fail_after, to_process
+
+from gable.core.errors import TooLargeError
+
+MAX_MEMORY_BYTES = 2**30
+TIMEOUT_SECONDS = 120
+
+ResultT = TypeVar("ResultT")
+
+
+async def run_parser(parse: Callable[[], ResultT]) -> ResultT:
+    try:
+        with fail_after(TIMEOUT_SECONDS):
+            return await to_process.run_sync(call_with_memory_limit, parse, cancellable=True)
+    # A failed allocation in python-calamine aborts the process instead of raising MemoryError.
+    except (BrokenWorkerProcess, MemoryError, TimeoutError) as error:
+        limit = f"{TIMEOUT_SECONDS} seconds" if type(error) is TimeoutError else "1 GB of memory"
+        raise TooLargeError(
+            "file_too_complex",
+            f"This file needs more than the limit of {limit} to read. "
+            "Copy just the rows and columns that you need into a new file.",
+        ) from error
+
+
+def call_with_memory_limit(parse: Callable[[], ResultT]) -> ResultT:
+    original_limits = resource.getrlimit(resource.RLIMIT_AS)
+    # macOS refuses a limit below the address space that it reserves for every process.
+    if sys.platform == "linux":
+        resource.setrlimit(resource.RLIMIT_AS, (MAX_MEMORY_BYTES, original_limits[1]))
+    try:
+        return parse()
+    finally:
+        # The same worker renders PDFs.
+        resource.setrlimit(resource.RLIMIT_AS, original_limits)
