@@ -18,6 +18,8 @@ export interface PressableProps extends Omit<
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
+  /** Set to false inside a parent that shows the hover state. */
+  hasHoverState?: boolean;
 }
 
 // react-native-web does not activate these roles with their standard key.
@@ -35,6 +37,7 @@ export function Pressable({
   style,
   onPress,
   role = 'button',
+  hasHoverState = true,
   ...pressableProps
 }: PressableProps): ReactElement {
   const [isHovered, setIsHovered] = useState(false);
@@ -53,7 +56,7 @@ export function Pressable({
       {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
       role={role}
       onPress={() => onPress?.()}
-      onHoverIn={() => setIsHovered(true)}
+      onHoverIn={() => setIsHovered(hasHoverState)}
       onHoverOut={() => setIsHovered(false)}
       style={[styles.focusRing, style]}
     >

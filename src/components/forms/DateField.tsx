@@ -1,0 +1,79 @@
+import { lazy, type ReactElement, Suspense, useState } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { palette } from '@/theme/tokens';
+
+import { formatDateText, parseDateText } from './dateText';
+import type { FieldProps } from './Field';
+import { TextField } from './TextField';
+
+// Keeps react-native-paper-dates and its translations out of the dashboard's first download.
+const CalendarDialog = lazy(async () => ({
+  default: (await import('./CalendarDialog')).CalendarDialog,
+}));
+
+export interface DateFieldProps extends FieldProps {
+  value: string | null | undefined;
+  /** Receives an ISO date, null when blank, or the typed text when it is not a date. */
+  onChange: (value: string | null) => void;
+  onBlur?: () => void;
+  disabled?: boolean;
+}
+
+export function DateField({
+  value,
+  onChange,
+  onBlur,
+  ...fieldProps
+}: DateFieldProps): ReactElement {
+  const [draftText, setDraftText] = useState<string | null>(null);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+
+  function changeText(text: string): void {
+    setDraftText(text);
+    onChange(parseDateText(text));
+  }
+
+  function selectDate(isoDate: string): void {
+    setIsCalendarOpen(false);
+    setDraftText(null);
+    onChange(isoDate);
+  }
+
+  return (
+    <>
+      <TextField
+        {...fieldProps}
+        value={draftText ?? formatDateText(value ?? '')}
+        placeholder="DD/MM/YYYY"
+        keyboardType="numbers-and-punctuation"
+        autoComplete="off"
+        onChangeText={changeText}
+        onBlur={() => {
+          setDraftText(null);
+          onBlur?.();
+        }}
+        trailing={
+          <IconButton
+            icon="calendar"
+            label="Open calendar"
+            iconSize={20}
+            color={palette.secondaryText}
+            disabled={fieldProps.disabled}
+            onPress={() => setIsCalendarOpen(true)}
+          />
+        }
+      />
+      {isCalendarOpen && (
+        <Suspense>
+          <CalendarDialog
+            title={fieldProps.label}
+            value={value ?? ''}
+            onSelect={selectDate}
+            onClose={() => setIsCalendarOpen(false)}
+          />
+        </Suspense>
+      )}
+    </>
+  );
+}
