@@ -21,7 +21,7 @@ from dev.databases import (
     get_dev_database_url,
 )
 from dev.demo_data.loader import load_demo_data
-from gable.core.database import create_database_engine, create_session_factory
+from gable.core.database import open_session_factory
 from gable.core.settings import Settings
 from gable.migrations.runner import upgrade_schema
 from gable.models.accounts import Organisation
@@ -49,16 +49,12 @@ def prepare_database(database_url: str) -> None:
 
 
 async def populate_empty_database(settings: Settings) -> None:
-    engine = create_database_engine(settings.database_url)
-    session_factory = create_session_factory(engine)
-    try:
+    async with open_session_factory(settings.database_url) as session_factory:
         async with session_factory() as session:
             is_empty = await session.scalar(select(Organisation.id).limit(1)) is None
         if is_empty:
             print("Loading demo data…", flush=True)
             await load_demo_data(session_factory, photo_directory=settings.photo_directory)
-    finally:
-        await engine.dispose()
 
 
 def run_dev_server(

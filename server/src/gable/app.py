@@ -6,13 +6,18 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from gable.core.database import create_database_engine, create_session_factory
-from gable.core.settings import Settings
+from gable.core.settings import ProductionSettings, Settings
+from gable.features.auth.code_mail import CodeMailer
 from gable.features.events.broker import UpdateBroker
 from gable.features.events.listener import listen_for_updates
 from gable.features.events.router import message_documentation
 from gable.jobs import create_scheduler
 from gable.mail.message import MailSender
+from gable.mail.smtp import create_smtp_sender
+from gable.web.body_limit import TooLargeResponseMiddleware
 from gable.web.error_responses import register_error_handlers
+from gable.web.request_logging import RequestLoggingMiddleware
+from gable.web.response_headers import ResponseHeadersMiddleware
 from gable.web.routes import create_api_router
 
 
@@ -43,12 +48,23 @@ def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
     app.state.settings = settings
     app.state.engine = engine
     app.state.session_factory = session_factory
-    app.state.scheduler = scheduler
+    app.state.code_mailer = CodeMailer(session_factory, mail_sender, scheduler)
     app.state.update_broker = update_broker
     app.state.mail_sender = mail_sender
-    app.add_middleware(GZipMiddleware, compresslevel=4)
+
+    # Each middleware wraps those added before it.
     register_error_handlers(app)
+    app.add_middleware(TooLargeResponseMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(ResponseHeadersMiddleware, settings=settings)
+    app.add_middleware(RequestLoggingMiddleware)
+
     app.include_router(create_api_router())
     if settings.web_directory is not None:
         app.frontend("/", directory=settings.web_directory, fallback="index.html")
     return app
+
+
+def create_production_app() -> FastAPI:
+    settings = ProductionSettings()
+    return create_app(settings, create_smtp_sender(settings))

@@ -1,7 +1,6 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -20,11 +19,6 @@ async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
     return session_factory
 
 
-async def get_scheduler(connection: HTTPConnection) -> AsyncIOScheduler:
-    return connection.app.state.scheduler
-
-
-AppScheduler = Annotated[AsyncIOScheduler, Depends(get_scheduler)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 

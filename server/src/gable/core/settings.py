@@ -1,4 +1,5 @@
 from pathlib import Path
+from typing import Literal
 
 from pydantic import DirectoryPath, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -22,3 +23,17 @@ class Settings(DatabaseSettings):
     @property
     def public_origin(self) -> str:
         return str(self.public_url).removesuffix(self.public_url.path or "")
+
+
+class SmtpSettings(EnvironmentSettings):
+    smtp_host: str
+    # None selects the usual port of smtp_security: 587, 465 or 25.
+    smtp_port: int | None = Field(default=None, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str = Field(pattern=r"^.+@.+$")
+
+
+class ProductionSettings(SmtpSettings, Settings):
+    """Every setting that `gable serve` reads."""

@@ -18,6 +18,7 @@ from gable.features.surveys.router import router as surveys_router
 from gable.features.sync.router import router as sync_router
 from gable.features.users.router import router as users_router
 from gable.schemas.errors import ErrorResponse
+from gable.web.body_limit import check_content_length
 
 DEFAULT_MAX_BODY_BYTES = 1_000_000
 
@@ -42,7 +43,9 @@ AUTHENTICATED_ROUTERS = (
 
 def create_api_router() -> APIRouter:
     api_router = APIRouter(
-        max_body_size=DEFAULT_MAX_BODY_BYTES, responses={"4XX": {"model": ErrorResponse}}
+        max_body_size=DEFAULT_MAX_BODY_BYTES,
+        dependencies=[Depends(check_content_length)],
+        responses={"4XX": {"model": ErrorResponse}},
     )
     for router in PUBLIC_ROUTERS:
         api_router.include_router(router)

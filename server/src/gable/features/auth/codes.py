@@ -1,3 +1,4 @@
+from dataclasses import dataclass, field
 from datetime import datetime
 
 from sqlalchemy import delete, exists, select
@@ -13,6 +14,13 @@ from gable.features.auth.code_hashing import generate_code, hash_code, verify_co
 from gable.models.accounts import SignInState, UnknownAddressCodeCount, User
 
 MAX_HOURLY_UNKNOWN_ADDRESS_CODE_COUNT = 30
+
+
+@dataclass(frozen=True)
+class IssuedCode:
+    email: str
+    code: str = field(repr=False)
+    issued_at: datetime
 
 
 async def lock_sign_in_state(session: AsyncSession, email: str) -> SignInState:
@@ -40,7 +48,7 @@ async def reserve_unknown_address_code(session: AsyncSession, current_time: date
     return result.one() <= MAX_HOURLY_UNKNOWN_ADDRESS_CODE_COUNT
 
 
-async def issue_code(session: AsyncSession, *, email: str, settings: Settings) -> str | None:
+async def issue_code(session: AsyncSession, *, email: str, settings: Settings) -> IssuedCode | None:
     """Replace the code of `email` and return it, or return None when a limit applies."""
     # Hashing comes first, so a limited request takes as long as any other.
     code = generate_code()
@@ -56,7 +64,12 @@ async def issue_code(session: AsyncSession, *, email: str, settings: Settings) -
 
     state.code_hash = code_hash
     state.code_issued_at = current_time
-    return code
+    return IssuedCode(email, code, current_time)
+
+
+async def is_code_current(session: AsyncSession, issued_code: IssuedCode) -> bool:
+    state = await session.get(SignInState, issued_code.email)
+    return state is not None and state.code_issued_at == issued_code.issued_at
 
 
 async def redeem_code(

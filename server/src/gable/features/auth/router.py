@@ -3,13 +3,12 @@ from http import HTTPStatus
 from fastapi import APIRouter, BackgroundTasks, Request, Response
 
 from gable.authorization.dependencies import SESSION_COOKIE_NAME, AuthenticatedCaller, check_origin
-from gable.core.dependencies import AppScheduler, AppSessionFactory, AppSettings, DatabaseSession
+from gable.core.dependencies import AppSessionFactory, AppSettings, DatabaseSession
 from gable.core.settings import Settings
-from gable.features.auth.code_mail import build_code_message, send_code_message
+from gable.features.auth.code_mail import CodeMailer
 from gable.features.auth.codes import issue_code, redeem_code
 from gable.features.auth.schemas import CodeRequest, CodeVerification, CurrentSession, NewSession
 from gable.features.auth.sessions import describe_session, end_session, start_session
-from gable.mail.dependencies import AppMailSender
 
 # The longest lifetime that browsers accept. The server ends an idle session sooner.
 COOKIE_MAX_AGE_SECONDS = 400 * 24 * 60 * 60
@@ -34,15 +33,14 @@ async def request_code(
     body: CodeRequest,
     session: DatabaseSession,
     settings: AppSettings,
-    mail_sender: AppMailSender,
-    scheduler: AppScheduler,
+    request: Request,
     background_tasks: BackgroundTasks,
 ) -> None:
     """Email a sign-in code. The response is the same for every address, limited or not."""
-    code = await issue_code(session, email=body.email, settings=settings)
-    if code is not None:
-        message = build_code_message(email=body.email, code=code)
-        background_tasks.add_task(send_code_message, message, mail_sender, scheduler)
+    issued_code = await issue_code(session, email=body.email, settings=settings)
+    if issued_code is not None:
+        code_mailer: CodeMailer = request.app.state.code_mailer
+        background_tasks.add_task(code_mailer.send_code, issued_code)
 
 
 @router.post("/verify")
