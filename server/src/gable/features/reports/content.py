@@ -1,0 +1,93 @@
+"""Loads everything that the report template displays."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gable.authorization.caller import Caller
+from gable.core.database import match_any_id
+from gable.features.hazard_cases.finding_labels import build_finding_labels
+from gable.features.surveys.details import get_survey_detail
+from gable.models.accounts import Organisation, User
+from gable.models.enums import SurveyEventKind
+from gable.models.rates import RateSet
+from gable.models.surveys import SurveyEvent
+from gable.reference_data.elements import ELEMENTS_BY_KEY, Element
+from gable.schemas.records import BaseRecord, ElementFindingRecord, PhotoRecord
+from gable.schemas.surveys import SurveyDetail
+
+
+@dataclass(frozen=True)
+class ReportContent:
+    survey: SurveyDetail
+    organisation_name: str
+    # The assignee comes first, then everyone else who recorded or edited a record.
+    surveyor_names: dict[UUID, str]
+    approver_name: str | None
+    rate_set_name: str | None
+    element_rows: list[tuple[Element, ElementFindingRecord | None]]
+    finding_labels: dict[UUID | None, str]
+    # The key None holds the survey's own photos, and those whose parent is deleted.
+    photos_by_parent_id: dict[UUID | None, list[PhotoRecord]]
+
+
+async def load_report_content(
+    session: AsyncSession, *, caller: Caller, survey_id: UUID
+) -> ReportContent:
+    survey = await get_survey_detail(session, caller=caller, survey_id=survey_id)
+    organisation = await session.get_one(Organisation, survey.org_id)
+    approver_name = await session.scalar(
+        select(User.display_name)
+        .join(SurveyEvent, SurveyEvent.actor_id == User.id)
+        .where(SurveyEvent.survey_id == survey.id, SurveyEvent.kind == SurveyEventKind.APPROVED)
+    )
+    rate_set_name = await session.scalar(
+        select(RateSet.name).where(RateSet.id == survey.rate_set_id)
+    )
+    findings_by_key = {finding.element: finding for finding in survey.element_findings}
+    return ReportContent(
+        survey=survey,
+        organisation_name=organisation.name,
+        surveyor_names=await load_surveyor_names(session, survey),
+        approver_name=approver_name,
+        rate_set_name=rate_set_name,
+        element_rows=[
+            (ELEMENTS_BY_KEY[key], findings_by_key.get(key)) for key in survey.element_keys
+        ],
+        finding_labels=build_finding_labels(survey),
+        photos_by_parent_id=group_photos_by_parent(survey),
+    )
+
+
+def list_photo_parents(survey: SurveyDetail) -> list[BaseRecord]:
+    return [
+        *survey.element_findings,
+        *survey.damp_findings,
+        *survey.hazards,
+        *survey.repair_lines,
+        *survey.no_access_visits,
+    ]
+
+
+def group_photos_by_parent(survey: SurveyDetail) -> dict[UUID | None, list[PhotoRecord]]:
+    parent_ids = {record.id for record in list_photo_parents(survey)}
+    photos_by_parent_id = defaultdict(list)
+    for photo in survey.photos:
+        parent_id = photo.parent_id if photo.parent_id in parent_ids else None
+        photos_by_parent_id[parent_id].append(photo)
+    return dict(photos_by_parent_id)
+
+
+async def load_surveyor_names(session: AsyncSession, survey: SurveyDetail) -> dict[UUID, str]:
+    user_ids = {survey.surveyor_id}
+    for record in [*list_photo_parents(survey), *survey.photos]:
+        user_ids |= {record.surveyor_id, record.updated_by_id}
+    users = await session.scalars(
+        select(User)
+        .where(match_any_id(User.id, user_ids))
+        .order_by(User.id != survey.surveyor_id, User.display_name)
+    )
+    return {user.id: user.display_name for user in users}

@@ -1,0 +1,17 @@
+from gable.core.errors import UnavailableError
+
+
+def render_pdf(html: str) -> bytes:
+    """Lay out `html` as a PDF. It holds the GIL for seconds, so call it in a worker process."""
+    try:
+        # WeasyPrint loads Pango on import, and the server must start without Pango.
+        from weasyprint import HTML
+        from weasyprint.urls import URLFetcher
+    except OSError as error:
+        raise UnavailableError(
+            "pdf_unavailable", "PDFs cannot be made until Pango is installed on the server."
+        ) from error
+
+    document = HTML(string=html, url_fetcher=URLFetcher(allowed_protocols={"data"}))
+    pdf_bytes: bytes = document.write_pdf()
+    return pdf_bytes

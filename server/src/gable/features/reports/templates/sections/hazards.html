@@ -1,0 +1,26 @@
+<h2>Hazards</h2>
+<table class="records">
+  <thead>
+    <tr>
+      <th>Hazard</th>
+      <th class="medium-column">Urgency</th>
+      <th class="medium-column">Likelihood</th>
+      <th class="wide-column">Recorded</th>
+    </tr>
+  </thead>
+  {% for urgency in HAZARD_URGENCIES %}
+  {% for hazard in survey.hazards if hazard.urgency == urgency %}
+  <tr>
+    <td>
+      <b>{{ HAZARD_CATEGORY_LABELS[hazard.category] }}</b>
+      {% if hazard.parent_id in finding_labels %}· {{ finding_labels[hazard.parent_id] }}{% endif %}
+      {{ macros.render_notes(hazard.description) }}
+    </td>
+    <td>{{ macros.render_badge(hazard.urgency) }}</td>
+    <td>{{ hazard.likelihood | capitalize }}</td>
+    <td>{{ macros.render_attribution(hazard) }}</td>
+  </tr>
+  {{ macros.render_photo_rows(hazard.id, column_count=4) }}
+  {% endfor %}
+  {% endfor %}
+</table>
