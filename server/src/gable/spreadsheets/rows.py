@@ -21,8 +21,8 @@ class Row:
     line_number: int
     # The value of each field, by field name. An unmapped field is "".
     cells: dict[str, Cell]
-    # An unquoted delimiter shifts the cells after it: 1,250.00 would be read as 1.
-    has_excess_cells: bool
+    # Set when the cells do not line up with the header.
+    alignment_error: str | None
 
 
 def clean_text(text: str) -> str:

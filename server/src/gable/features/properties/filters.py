@@ -35,11 +35,16 @@ class PropertyFilter(ApiModel):
         return self
 
 
+# An ignored, misspelt key would select every property.
+class PropertySelectionFilter(PropertyFilter, extra="forbid"):
+    pass
+
+
 class PropertySelection(ApiModel):
     """The properties in `ids`, or every property that matches `filter`."""
 
     ids: list[UUID] | None = Field(default=None, min_length=1, max_length=MAX_SELECTED_IDS)
-    filter: PropertyFilter | None = None
+    filter: PropertySelectionFilter | None = None
 
     @model_validator(mode="after")
     def check_one_selector(self) -> Self:
