@@ -13,6 +13,7 @@ from gable.core.errors import UnauthenticatedError
 from gable.core.settings import Settings
 from gable.features.events.broker import Subscription, UpdateBroker
 from gable.features.events.schemas import CONNECTED_TOPIC, LiveUpdate
+from gable.schemas.errors import ErrorResponse
 
 TOKEN_TIMEOUT_SECONDS = 10
 UNAUTHENTICATED_CLOSE_CODE = 4401
@@ -21,7 +22,7 @@ TOKEN_TIMEOUT_CLOSE_CODE = 4408
 router = APIRouter(tags=["events"])
 
 # OpenAPI cannot describe a WebSocket, so a webhook entry gives the app its message type.
-message_documentation = APIRouter()
+message_documentation = APIRouter(responses={"4XX": {"model": ErrorResponse}})
 
 
 @message_documentation.post("events", operation_id="receive_live_update")

@@ -1,0 +1,29 @@
+import pytest
+
+from tests.server_process import build_environment, run_server_process
+from tests.smtp_server import SmtpServer
+
+
+@pytest.fixture(scope="module")
+async def smtp_server():
+    async with SmtpServer() as smtp_server:
+        yield smtp_server
+
+
+@pytest.fixture(scope="module")
+async def server(settings, smtp_server):
+    environment = build_environment(settings, smtp_port=smtp_server.port)
+    async with run_server_process(environment) as server:
+        yield server
+
+
+@pytest.fixture
+async def device_client(server, surveyor_client):
+    async with server.create_client(surveyor_client) as client:
+        yield client
+
+
+@pytest.fixture
+async def dashboard_client(server, admin_client):
+    async with server.create_client(admin_client) as client:
+        yield client
