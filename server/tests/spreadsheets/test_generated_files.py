@@ -47,7 +47,7 @@ def test_rate_equals_exact_decimal_arithmetic(amount, adjustment, template, sepa
 @seeded
 @given(
     words=st.lists(
-        st.sampled_from(["Tŷ", "Ŵyn", "🏠", "<b>", "&", "5%", "£", "m²", '4"']), min_size=1
+        st.sampled_from(["Tŷ", "Ŵyn", "🏠", "<b>", "&", "5%", "≤5m", "£", "m²", '4"']), min_size=1
     ),
     encoding=st.sampled_from(["utf-8", "utf-8-sig", "utf-16"]),
 )

@@ -9,7 +9,7 @@ from datetime import date, time, timedelta
 from decimal import Decimal
 from functools import partial
 
-from charset_normalizer import from_bytes
+from bs4 import UnicodeDammit
 from python_calamine import (
     CalamineError,
     CalamineSheet,
@@ -49,11 +49,11 @@ def read_candidate_sheets(content: bytes, *, sheet_name: str | None) -> Iterator
 
 
 def read_csv_sheets(content: bytes) -> Iterator[Sheet]:
-    match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
-    if match is None:
+    decoded = UnicodeDammit(content, user_encodings=["utf-8", "windows-1252"])
+    if decoded.unicode_markup is None or decoded.contains_replacement_characters:
         raise build_unreadable_error("This is not a CSV or Excel (.xlsx) file.")
     for delimiter in DELIMITERS:
-        yield Sheet(partial(read_csv_rows, str(match), delimiter), delimiter=delimiter)
+        yield Sheet(partial(read_csv_rows, decoded.unicode_markup, delimiter), delimiter=delimiter)
 
 
 def read_csv_rows(text: str, delimiter: str) -> Iterator[list[Cell]]:
