@@ -28,7 +28,7 @@ from gable.schemas.errors import ErrorResponse
 
 
 async def push_ops(
-    session: AsyncSession, *, caller: Caller, raw_ops: Sequence[object], public_origin: str = ""
+    session: AsyncSession, *, caller: Caller, raw_ops: Sequence[object], public_origin: str
 ) -> list[OpResult]:
     ops = [parse_op(raw_op) for raw_op in raw_ops]
     valid_ops = [op for op in ops if not isinstance(op, InvalidOp)]

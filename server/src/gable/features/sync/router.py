@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query, Response
 
 from gable.authorization.dependencies import SurveyorCaller
-from gable.core.dependencies import AppSessionFactory, DatabaseSession, SnapshotSession
+from gable.core.dependencies import AppSessionFactory, AppSettings, DatabaseSession, SnapshotSession
 from gable.features.sync import pull, push
 from gable.features.sync.schemas import OpOutcome, PullResponse, PushRequest, PushResponse
 
@@ -19,9 +19,15 @@ router = APIRouter(prefix="/sync", tags=["sync"])
     responses={HTTPStatus.CONFLICT.value: {"model": PushResponse}},
 )
 async def push_ops(
-    caller: SurveyorCaller, session: DatabaseSession, body: PushRequest, response: Response
+    caller: SurveyorCaller,
+    session: DatabaseSession,
+    settings: AppSettings,
+    body: PushRequest,
+    response: Response,
 ) -> PushResponse:
-    results = await push.push_ops(session, caller=caller, raw_ops=body.ops)
+    results = await push.push_ops(
+        session, caller=caller, raw_ops=body.ops, public_origin=settings.public_origin
+    )
     if any(result.outcome == OpOutcome.CONFLICT for result in results):
         response.status_code = HTTPStatus.CONFLICT
     return PushResponse(results=results)
