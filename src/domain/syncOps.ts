@@ -35,23 +35,24 @@ function applyStatusOp(survey: SurveyDetail, { payload }: StatusOp): SurveyDetai
   return { ...survey, ...changes, status: payload.status, version: payload.version + 1 };
 }
 
-function upsertRecord(records: SurveyRecord[], record: SurveyRecord): SurveyRecord[] {
-  return records.some(({ id }) => id === record.id)
-    ? records.map((existing) => (existing.id === record.id ? record : existing))
-    : [...records, record];
-}
-
-function applyOp(survey: SurveyDetail, op: SyncOp): SurveyDetail {
-  if (op.entity === 'survey') {
-    return applyStatusOp(survey, op);
-  }
-  const { listName } = RECORD_KINDS[op.entity];
-  return { ...survey, [listName]: upsertRecord(survey[listName], op.payload) };
+function upsertRecords(records: SurveyRecord[], changedRecords: SurveyRecord[]): SurveyRecord[] {
+  return [
+    ...new Map([...records, ...changedRecords].map((record) => [record.id, record])).values(),
+  ];
 }
 
 /** Returns `survey` as it is after `ops`. Deleted records remain as tombstones. */
 export function applyOps(survey: SurveyDetail, ops: SyncOp[]): SurveyDetail {
-  const result = ops.reduce(applyOp, survey);
+  const statusOps = ops.filter((op) => op.entity === 'survey');
+  const recordOps = ops.filter((op) => op.entity !== 'survey');
+  const lists = Object.entries(RECORD_KINDS).map(([entity, { listName }]) => {
+    const changedRecords = recordOps.filter((op) => op.entity === entity).map((op) => op.payload);
+    return [listName, upsertRecords(survey[listName], changedRecords)];
+  });
+  const result: SurveyDetail = {
+    ...statusOps.reduce(applyStatusOp, survey),
+    ...Object.fromEntries(lists),
+  };
   return {
     ...result,
     repairTotalPence: sumLineTotals(result.repairLines.filter((line) => !line.deleted)),

@@ -1,0 +1,73 @@
+import { buildJpegBytes } from '@test/fakePhotoFileStore';
+import { setUpDevice } from '@test/setUpDevice';
+import { dropRequest } from '@test/testNetwork';
+
+it('uploads the bytes of a photo', async () => {
+  const { server, device, surveyId } = await setUpDevice();
+  const photoId = await device.addPhoto(surveyId);
+
+  await device.runSync();
+
+  expect(server.readPhoto(photoId)).toEqual(buildJpegBytes(photoId));
+});
+
+it('does not upload a photo before its record', async () => {
+  const { device, surveyId } = await setUpDevice();
+  await device.addPhoto(surveyId);
+  device.network.faults.set('/sync/push', dropRequest);
+
+  await device.runSync();
+
+  expect(device.network.listRequests('/photos')).toEqual([]);
+});
+
+it('uploads three photos at a time', async () => {
+  const { device, surveyId } = await setUpDevice();
+  await Promise.all(Array.from({ length: 8 }, () => device.addPhoto(surveyId)));
+  const activeCounts: number[] = [];
+  device.services.syncStore.subscribe((state) => activeCounts.push(state.uploadingPhotoIds.length));
+
+  await device.runSync();
+
+  expect(Math.max(...activeCounts)).toBe(3);
+});
+
+it('stays pending and keeps the file when records sync and photos do not', async () => {
+  const { server, device, surveyId } = await setUpDevice();
+  await device.addPhoto(surveyId);
+  device.network.faults.set('/photos', dropRequest);
+  server.updateSurvey(surveyId, { cancelledAt: new Date().toISOString() });
+
+  await device.runSync();
+  await device.runSync();
+
+  expect((await device.getSurvey(surveyId)).syncState).toBe('pending');
+  expect(device.photoFiles.size).toBe(1);
+});
+
+it('fails only the photo whose file is missing, and asks for a retake', async () => {
+  const { device, surveyId } = await setUpDevice();
+  const missingId = await device.addPhoto(surveyId);
+  device.photoFiles.clear();
+  await device.addPhoto(surveyId);
+
+  await device.runSync();
+
+  expect(await device.listPendingItems()).toMatchObject([
+    { id: missingId, canDiscard: true, lastError: expect.stringContaining('Take it again') },
+  ]);
+});
+
+it.each([
+  ['completed', 1],
+  ['approved', 0],
+] as const)('once the survey is %s, keeps %i uploaded file', async (status, expectedCount) => {
+  const { server, device, surveyId } = await setUpDevice();
+  await device.addPhoto(surveyId);
+  await device.runSync();
+  server.changeStatus(surveyId, status);
+
+  await device.runSync();
+
+  expect(device.photoFiles.size).toBe(expectedCount);
+});
