@@ -1,0 +1,36 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+
+import type { PhotoFileStore } from '@/core/device/captureAdapters';
+import { compressImage } from '@/core/device/imageCompression';
+
+export function createPhotoFileStore(userId: string): PhotoFileStore {
+  // The operating system can empty the cache directory, where the camera writes.
+  const directory = new Directory(Paths.document, 'photos', userId);
+
+  function findFile(localUri: string): File | null {
+    const file = new File(directory, localUri);
+    return file.exists ? file : null;
+  }
+
+  return {
+    async saveImage(image, photoId) {
+      const localUri = `${photoId}.jpg`;
+      const temporaryFile = new File(await compressImage(image.uri));
+      directory.create({ intermediates: true, idempotent: true });
+      await temporaryFile.move(new File(directory, localUri), { overwrite: true });
+      return localUri;
+    },
+    getDisplayUri: async (localUri) => findFile(localUri)?.uri ?? null,
+    getByteCount: async (localUri) => findFile(localUri)?.size ?? null,
+    uploadFile: ({ localUri, url, headers, fields, signal }) =>
+      new File(directory, localUri).upload(url, {
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        mimeType: 'image/jpeg',
+        parameters: fields,
+        headers,
+        signal,
+      }),
+    deleteFile: async (localUri) => findFile(localUri)?.delete(),
+  };
+}
