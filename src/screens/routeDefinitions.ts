@@ -23,8 +23,6 @@ export type RouteDefinition<
 /** Takes its route's title, and stays active on every route of the same area. */
 export interface RailEntry {
   icon: IconName;
-  /** Rendered after the title. */
-  Badge?: ComponentType;
 }
 
 export type AdminRoute = RouteDefinition<AdminStackParams> & { rail?: RailEntry };

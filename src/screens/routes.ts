@@ -44,3 +44,12 @@ export type AdminStackParams = {
   UserList: ListParams | undefined;
   AdminAccount: undefined;
 };
+
+export type RootStackParams = {
+  /** `next` is the path to open after sign-in. */
+  SignIn: { next?: string } | undefined;
+  Admin: NavigatorScreenParams<AdminStackParams> | undefined;
+  Surveyor: NavigatorScreenParams<SurveyorStackParams> | undefined;
+  DashboardRefused: undefined;
+  NotFound: undefined;
+};
