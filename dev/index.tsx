@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { logError } from '@/core/logging/logError';
+import { BrowserSurveysScreen } from '@/screens/browser-surveys/BrowserSurveysScreen';
+import { createSessionStore } from '@/services/session/sessionStore';
+import { loadWebFonts } from '@/theme/webFonts';
+
+import { DevApp } from './DevApp';
+import { createDevEnvironment } from './environment';
+
+const environment = createDevEnvironment();
+const sessionStore = createSessionStore(environment.dependencies);
+const surveyorArea = { Navigator: BrowserSurveysScreen };
+
+if (environment.preview) {
+  loadWebFonts().catch((error) => logError('loadWebFonts', error));
+}
+registerRootComponent(() => (
+  <DevApp environment={environment} sessionStore={sessionStore} surveyorArea={surveyorArea} />
+));
