@@ -20,6 +20,7 @@ function createNativeProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeTests.ts'],
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
   };
 }
