@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { palette, radii, tones } from '@/theme/tokens';
 
-export const THUMBNAIL_SIZES = { small: 36, regular: 72 } as const;
+export const THUMBNAIL_SIZES = { small: 36, regular: 72, large: 144 } as const;
 
 interface PhotoThumbnailProps {
   /** Null shows the not-yet-received state. */
