@@ -12,6 +12,12 @@ export const HAZARD_CASE_KIND_LABELS: Record<HazardCaseKind, string> = {
   severe_damp: 'Severe damp',
 };
 
+export const STEP_LABELS: Record<HazardCaseStep['name'], string> = {
+  madeSafe: 'Made safe',
+  summarySent: 'Written summary sent to the tenant',
+  preventativeWorkBegun: 'Preventative work begun',
+};
+
 export interface Deadline {
   state: 'overdue' | 'imminent' | 'upcoming';
   /** A lower-case phrase, such as "due today" or "2 days late". */
@@ -66,4 +72,8 @@ export function describeDampRooms({ dampFindings }: HazardCaseSummary): string {
       .map(({ cause }) => DAMP_CAUSE_LABELS[cause]),
   );
   return joinDetails(findings.map(({ room }) => room).join(', '), [...causes].join(', '));
+}
+
+export function hasTarget({ dueAt, dueDate }: HazardCaseStep): boolean {
+  return dueAt !== null || dueDate !== null;
 }

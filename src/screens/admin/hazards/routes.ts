@@ -1,3 +1,20 @@
 import type { AdminRoute } from '@/screens/routeDefinitions';
 
-export const hazardRoutes: AdminRoute[] = [];
+import { HazardCaseDetailScreen } from './HazardCaseDetailScreen';
+import { HazardCaseListScreen } from './HazardCaseListScreen';
+
+export const hazardRoutes: AdminRoute[] = [
+  {
+    name: 'HazardCaseList',
+    path: 'hazards',
+    title: 'Hazards',
+    component: HazardCaseListScreen,
+    rail: { icon: 'alert' },
+  },
+  {
+    name: 'HazardCaseDetail',
+    path: 'hazards/:hazardCaseId',
+    title: 'Hazard case',
+    component: HazardCaseDetailScreen,
+  },
+];

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from itertools import groupby
 from uuid import UUID
 
 from sqlalchemy import select
@@ -19,6 +20,15 @@ from gable.reference_data.elements import ELEMENTS_BY_KEY, Element
 from gable.schemas.records import BaseRecord, ElementFindingRecord, PhotoRecord
 from gable.schemas.surveys import SurveyDetail
 
+PhotosByParentId = defaultdict[UUID | None, list[PhotoRecord]]
+
+
+@dataclass(frozen=True)
+class ElementSection:
+    name: str
+    rows: list[tuple[Element, ElementFindingRecord | None]]
+    photos: list[PhotoRecord]
+
 
 @dataclass(frozen=True)
 class ReportContent:
@@ -28,10 +38,10 @@ class ReportContent:
     surveyor_names: dict[UUID, str]
     approver_name: str | None
     rate_set_name: str | None
-    element_rows: list[tuple[Element, ElementFindingRecord | None]]
+    element_sections: list[ElementSection]
     finding_labels: dict[UUID | None, str]
     # The key None holds the survey's own photos, and those whose parent is deleted.
-    photos_by_parent_id: dict[UUID | None, list[PhotoRecord]]
+    photos_by_parent_id: PhotosByParentId
 
 
 async def load_report_content(
@@ -47,19 +57,32 @@ async def load_report_content(
     rate_set_name = await session.scalar(
         select(RateSet.name).where(RateSet.id == survey.rate_set_id)
     )
-    findings_by_key = {finding.element: finding for finding in survey.element_findings}
+    photos_by_parent_id = group_photos_by_parent(survey)
     return ReportContent(
         survey=survey,
         organisation_name=organisation.name,
         surveyor_names=await load_surveyor_names(session, survey),
         approver_name=approver_name,
         rate_set_name=rate_set_name,
-        element_rows=[
-            (ELEMENTS_BY_KEY[key], findings_by_key.get(key)) for key in survey.element_keys
-        ],
+        element_sections=build_element_sections(survey, photos_by_parent_id),
         finding_labels=build_finding_labels(survey),
-        photos_by_parent_id=group_photos_by_parent(survey),
+        photos_by_parent_id=photos_by_parent_id,
     )
+
+
+def build_element_sections(
+    survey: SurveyDetail, photos_by_parent_id: PhotosByParentId
+) -> list[ElementSection]:
+    findings_by_key = {finding.element: finding for finding in survey.element_findings}
+    elements = [ELEMENTS_BY_KEY[key] for key in survey.element_keys]
+    sections = []
+    for name, section_elements in groupby(elements, key=lambda element: element.section):
+        rows = [(element, findings_by_key.get(element.key)) for element in section_elements]
+        photos = [
+            photo for _, finding in rows if finding for photo in photos_by_parent_id[finding.id]
+        ]
+        sections.append(ElementSection(name, rows, photos))
+    return sections
 
 
 def list_photo_parents(survey: SurveyDetail) -> list[BaseRecord]:
@@ -72,13 +95,13 @@ def list_photo_parents(survey: SurveyDetail) -> list[BaseRecord]:
     ]
 
 
-def group_photos_by_parent(survey: SurveyDetail) -> dict[UUID | None, list[PhotoRecord]]:
+def group_photos_by_parent(survey: SurveyDetail) -> PhotosByParentId:
     parent_ids = {record.id for record in list_photo_parents(survey)}
-    photos_by_parent_id = defaultdict(list)
+    photos_by_parent_id: PhotosByParentId = defaultdict(list)
     for photo in survey.photos:
         parent_id = photo.parent_id if photo.parent_id in parent_ids else None
         photos_by_parent_id[parent_id].append(photo)
-    return dict(photos_by_parent_id)
+    return photos_by_parent_id
 
 
 async def load_surveyor_names(session: AsyncSession, survey: SurveyDetail) -> dict[UUID, str]:

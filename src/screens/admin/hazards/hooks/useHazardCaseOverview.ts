@@ -8,7 +8,3 @@ export function useHazardCaseOverview(): UseQueryResult<HazardCaseOverview, unkn
   const client = useApiClient();
   return useQuery(getHazardCaseOverviewOptions({ client }));
 }
-
-export function useOpenCaseCount(): number | undefined {
-  return useHazardCaseOverview().data?.openCount;
-}

@@ -21,7 +21,7 @@
 </p>
 {% endmacro %}
 
-{% macro render_photo(photo) %}
+{% macro render_photo(photo, names_finding=false) %}
 <figure>
   {% if photo.remote_key %}
   <img src="{{ photo_urls[photo.remote_key] }}" alt="{{ photo.caption }}">
@@ -29,7 +29,10 @@
   <p class="pending-photo">Photo not yet received</p>
   {% endif %}
   <figcaption>
-    {% if photo.caption %}<p>{{ photo.caption }}</p>{% endif %}
+    <p>
+      {% if names_finding %}<b>{{ finding_labels[photo.parent_id] }}.</b>{% endif %}
+      {{ photo.caption }}
+    </p>
     <p class="detail">
       {{ photo.taken_at | format_date_time }}
       {% if photo.lat is not none and photo.lng is not none %}
@@ -41,10 +44,12 @@
 </figure>
 {%- endmacro %}
 
-{% macro render_photo_rows(parent_id, column_count) %}
-{% for photos in photos_by_parent_id.get(parent_id, []) | batch(3) %}
-<tr class="photos {{ 'first' if loop.first else '' }}">
-  <td colspan="{{ column_count }}">{% for photo in photos %}{{ render_photo(photo) }}{% endfor %}</td>
+{% macro render_photo_rows(photos, column_count, names_finding=false) %}
+{% for row_photos in photos | batch(3) %}
+<tr class="photos {{ 'continuation' if loop.first and not names_finding else '' }}">
+  <td colspan="{{ column_count }}">
+    {% for photo in row_photos %}{{ render_photo(photo, names_finding) }}{% endfor %}
+  </td>
 </tr>
 {% endfor %}
 {% endmacro %}

@@ -30,8 +30,9 @@ h3 { margin-bottom: 1.5mm; font-size: 9.5pt; break-after: avoid; bookmark-level:
 .columns { margin-top: 5mm; break-inside: avoid; }
 .panel { border-radius: 2.5mm; background: #f5f6fa; }
 .panel > tbody > tr > td { padding: 4mm; }
+.details + h3 { margin-top: 6mm; }
 .details th { width: 23mm; color: #657172; }
-.details th, .details td { padding-top: 0.6mm; }
+.details th, .details td { padding-top: 1.2mm; }
 
 .figures { border: 0.25mm solid #dfe3e9; border-radius: 2.5mm; box-sizing: border-box; color: #657172; }
 .figures td { padding: 3mm 4mm; }
@@ -75,11 +76,13 @@ h3 { margin-bottom: 1.5mm; font-size: 9.5pt; break-after: avoid; bookmark-level:
 .total th, .total td { border-top: 0.4mm solid #27ae60; vertical-align: middle; font-weight: bold; }
 .total td { font-size: 14pt; color: #1c7e46; }
 
-.photos.first { break-before: avoid; }
+.continuation { break-before: avoid; }
 .photos td { padding: 0 0 2mm; border-top: none; }
 figure { display: inline-block; width: 57mm; margin-left: 2mm; vertical-align: top; }
 figure img, .pending-photo { display: block; width: 57mm; height: 42.75mm; border-radius: 1.5mm; background: #f0f4f7; }
 figure img { object-fit: contain; }
+.cover figure { display: block; width: 82mm; margin: 0; }
+.cover img { width: 82mm; height: 61.5mm; }
 figcaption { margin-top: 1mm; font-size: 8pt; line-height: 1.3; }
 .pending-photo { line-height: 42.75mm; text-align: center; color: #657172; }
 

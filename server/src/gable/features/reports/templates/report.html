@@ -2,6 +2,7 @@
 {% set property = survey.property %}
 {% set report_title = SURVEY_TYPE_LABELS[survey.type] ~ " survey report" %}
 {% set is_draft = survey.status != "approved" %}
+{% set cover_photo = survey.photos | selectattr("parent_type", "==", "survey") | selectattr("remote_key") | first | default(none) %}
 <!doctype html>
 <html lang="en-GB">
   <head>
@@ -37,13 +38,14 @@
     {% include "sections/details.html" %}
     {% include "sections/summary.html" %}
     {% if survey.hazards %}{% include "sections/hazards.html" %}{% endif %}
-    {% if element_rows %}{% include "sections/elements.html" %}{% endif %}
+    {% if element_sections %}{% include "sections/elements.html" %}{% endif %}
     {% if survey.damp_findings %}{% include "sections/damp.html" %}{% endif %}
     {% if survey.repair_lines %}{% include "sections/repairs.html" %}{% endif %}
 
-    {% if none in photos_by_parent_id %}
+    {% set general_photos = photos_by_parent_id[none] | reject("==", cover_photo) | list %}
+    {% if general_photos %}
     <h2>General photos</h2>
-    <table class="records">{{ macros.render_photo_rows(none, column_count=1) }}</table>
+    <table class="records">{{ macros.render_photo_rows(general_photos, column_count=1) }}</table>
     {% endif %}
 
     {% if survey.no_access_visits %}{% include "sections/no_access.html" %}{% endif %}

@@ -19,6 +19,6 @@
     <td>{% if finding.humidity_pct is not none %}{{ finding.humidity_pct }}%{% endif %}</td>
     <td>{{ macros.render_attribution(finding) }}</td>
   </tr>
-  {{ macros.render_photo_rows(finding.id, column_count=6) }}
+  {{ macros.render_photo_rows(photos_by_parent_id[finding.id], column_count=6) }}
   {% endfor %}
 </table>

@@ -9,10 +9,9 @@
       <th class="wide-column">Recorded</th>
     </tr>
   </thead>
-  {% for element, finding in element_rows %}
-  {% if loop.changed(element.section) %}
-  <tr class="group"><th colspan="5">{{ element.section }}</th></tr>
-  {% endif %}
+  {% for section in element_sections %}
+  <tr class="group"><th colspan="5">{{ section.name }}</th></tr>
+  {% for element, finding in section.rows %}
   {% if finding %}
   <tr>
     <td><b>{{ element.label }}</b>{{ macros.render_notes(finding.notes) }}</td>
@@ -29,12 +28,13 @@
     {% endif %}
     <td>{{ macros.render_attribution(finding) }}</td>
   </tr>
-  {{ macros.render_photo_rows(finding.id, column_count=5) }}
   {% else %}
   <tr>
     <td><b>{{ element.label }}</b></td>
     <td colspan="4"><span class="badge">Not graded</span></td>
   </tr>
   {% endif %}
+  {% endfor %}
+  {{ macros.render_photo_rows(section.photos, column_count=5, names_finding=true) }}
   {% endfor %}
 </table>

@@ -20,7 +20,7 @@
     <td>{{ hazard.likelihood | capitalize }}</td>
     <td>{{ macros.render_attribution(hazard) }}</td>
   </tr>
-  {{ macros.render_photo_rows(hazard.id, column_count=4) }}
+  {{ macros.render_photo_rows(photos_by_parent_id[hazard.id], column_count=4) }}
   {% endfor %}
   {% endfor %}
 </table>

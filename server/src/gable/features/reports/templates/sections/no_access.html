@@ -12,6 +12,6 @@
     <td><b>{{ NO_ACCESS_REASON_LABELS[visit.reason] }}</b></td>
     <td>{{ macros.render_attribution(visit) }}</td>
   </tr>
-  {{ macros.render_photo_rows(visit.id, column_count=2) }}
+  {{ macros.render_photo_rows(photos_by_parent_id[visit.id], column_count=2) }}
   {% endfor %}
 </table>

@@ -31,7 +31,7 @@
     <td class="number">{{ line.unit_rate_pence | format_pence }}</td>
     <td class="number">{{ line.line_total_pence | format_pence }}</td>
   </tr>
-  {{ macros.render_photo_rows(line.id, column_count=5) }}
+  {{ macros.render_photo_rows(photos_by_parent_id[line.id], column_count=5) }}
   {% endfor %}
   {% endfor %}
   <tr class="total">

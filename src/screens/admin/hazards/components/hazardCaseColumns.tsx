@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import type { HazardCaseSummary } from '@/api';
+import type { Column } from '@/components/table/columns';
+import { Text } from '@/components/ui/Text';
+import { formatDate, joinDetails, splitAddress } from '@/domain/formatting';
+import { describeDampRooms, hasTarget } from '@/domain/hazardCases';
+
+import { CaseKindBadge } from './CaseKindBadge';
+import { DeadlineBadge } from './DeadlineBadge';
+
+function renderFinding(hazardCase: HazardCaseSummary): ReactElement {
+  const { hazard, title, findingState } = hazardCase;
+  const isCurrent = findingState === 'current';
+  const detail = isCurrent ? hazard?.description : `Since ${findingState} by the surveyor`;
+  return (
+    <>
+      <Text>{hazard ? title : describeDampRooms(hazardCase)}</Text>
+      {Boolean(detail) && (
+        <Text variant="caption" tone={isCurrent ? 'neutral' : 'warning'} numberOfLines={1}>
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function describeProgress({ steps }: HazardCaseSummary): string {
+  const requiredSteps = steps.filter(hasTarget);
+  return `${requiredSteps.filter((step) => step.completedAt).length} of ${requiredSteps.length}`;
+}
+
+export const HAZARD_CASE_COLUMNS: Column<HazardCaseSummary>[] = [
+  {
+    title: 'Property',
+    flex: 2,
+    renderCell: ({ property }) => (
+      <>
+        <Text weight="medium">{splitAddress(property.address).addressLine}</Text>
+        <Text variant="caption" tone="neutral">
+          {joinDetails(property.postcode, property.reference)}
+        </Text>
+      </>
+    ),
+  },
+  { title: 'Kind', width: 116, renderCell: ({ kind }) => <CaseKindBadge kind={kind} /> },
+  {
+    title: 'Finding',
+    flex: 3,
+    renderCell: renderFinding,
+  },
+  {
+    title: 'Found',
+    width: 100,
+    isWideOnly: true,
+    renderCell: ({ foundAt }) => formatDate(foundAt),
+  },
+  {
+    title: 'Steps done',
+    width: 92,
+    isWideOnly: true,
+    isTableOnly: true,
+    renderCell: describeProgress,
+  },
+  {
+    title: 'Next target',
+    width: 172,
+    renderCell: (hazardCase) => <DeadlineBadge hazardCase={hazardCase} />,
+  },
+];

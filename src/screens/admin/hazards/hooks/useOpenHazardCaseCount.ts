@@ -1,0 +1,5 @@
+import { useHazardCaseOverview } from './useHazardCaseOverview';
+
+export function useOpenHazardCaseCount(): number | undefined {
+  return useHazardCaseOverview().data?.openCount;
+}
