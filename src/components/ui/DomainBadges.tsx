@@ -10,6 +10,7 @@ import {
   REPAIR_PRIORITY_LABELS,
   SURVEY_STATUS_LABELS,
 } from '@/domain/labels';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import {
   getGradeAppearance,
   PRIORITY_TONES,
@@ -57,7 +58,7 @@ export function UrgencyBadge({ urgency }: { urgency: HazardUrgency }): ReactElem
 }
 
 export function DueDateBadge({ dueDate }: { dueDate: string }): ReactElement {
-  const overdueDayCount = differenceInCalendarDays(new Date(), parseISO(dueDate));
+  const overdueDayCount = differenceInCalendarDays(useCurrentTime(), parseISO(dueDate));
   if (overdueDayCount > 0) {
     return (
       <Badge

@@ -23,6 +23,7 @@ interface NoticeProps {
   /** A bold lead-in on the same line as `children`. */
   title?: string;
   action?: { label: string; onPress: () => void };
+  numberOfLines?: number;
   /** Text, or inline Text elements. */
   children?: ReactNode;
 }
@@ -32,6 +33,7 @@ export function Notice({
   icon = DEFAULT_ICONS[tone],
   title,
   action,
+  numberOfLines,
   children,
 }: NoticeProps): ReactElement {
   return (
@@ -42,7 +44,7 @@ export function Notice({
     >
       <Icon name={icon} size={20} color={tones[tone].main} />
       <Row flex={1} wrap justify="space-between">
-        <Text style={styles.message}>
+        <Text numberOfLines={numberOfLines} style={styles.message}>
           {title !== undefined && <Text weight="bold">{title} </Text>}
           <Text>{children}</Text>
         </Text>

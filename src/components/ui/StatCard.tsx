@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, space, type Tone, tones } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 import { cardSurface } from './Card';
-import { Icon, type IconName } from './Icon';
+import { IconTile, type IconTileProps } from './IconTile';
 import { Pressable } from './Pressable';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-const ICON_BOX_SIZE = 40;
-
-interface StatCardProps {
+interface StatCardProps extends IconTileProps {
   label: string;
   value: string;
   caption?: string;
-  icon: IconName;
-  tone: Tone;
   onPress?: () => void;
 }
 
@@ -36,9 +32,7 @@ export function StatCard({
           <Text tone="neutral">{label}</Text>
           <Text variant="figure">{value}</Text>
         </View>
-        <View style={[styles.iconBox, { backgroundColor: tones[tone].tint }]}>
-          <Icon name={icon} size={22} color={tones[tone].main} />
-        </View>
+        <IconTile icon={icon} tone={tone} />
       </Row>
       {caption !== undefined && (
         <Text variant="caption" tone="neutral">
@@ -66,11 +60,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.xl,
   },
   figure: { flexShrink: 1 },
-  iconBox: {
-    width: ICON_BOX_SIZE,
-    height: ICON_BOX_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-  },
 });
