@@ -29,7 +29,7 @@ export interface ListControls<Query> {
   /** `query` without paging and sorting, for exports and "Select all". */
   filters: Omit<Query, keyof ViewQuery>;
   hasFilters: boolean;
-  /** Merges `changes` and returns to page 1. An empty value removes its filter. */
+  /** Merges `changes` and returns to page 1. An empty or default value removes its filter. */
   setFilters: (changes: Partial<Record<keyof Query, FilterValue>>) => void;
   clearFilters: () => void;
   search: { value: string; onChange: (text: string) => void };
@@ -56,7 +56,7 @@ export function useListParams<Schema extends ZodObject>(
   function updateParams(changes: Partial<Record<string, FilterValue>>): void {
     const entries = Object.entries(changes).map(([name, value]) => [
       name,
-      String(value ?? '') || undefined,
+      value === defaults[name] ? undefined : String(value ?? '') || undefined,
     ]);
     navigation.setParams({ page: undefined, ...Object.fromEntries(entries) });
   }

@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useControlSize } from '@/hooks/useControlSize';
 import { DISABLED_OPACITY, palette, radii, space, type Tone, tones } from '@/theme/tokens';
@@ -9,6 +15,7 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export interface ButtonProps {
+  ref?: Ref<View>;
   label: string;
   onPress: () => void;
   variant?: 'filled' | 'outlined' | 'text';
@@ -22,6 +29,7 @@ export interface ButtonProps {
 }
 
 export function Button({
+  ref,
   label,
   onPress,
   variant = 'filled',
@@ -43,6 +51,7 @@ export function Button({
 
   return (
     <Pressable
+      ref={ref}
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
