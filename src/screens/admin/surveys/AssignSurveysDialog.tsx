@@ -5,7 +5,7 @@ import { FormProvider } from 'react-hook-form';
 import type { PropertySelection } from '@/api';
 import { assignSurveysMutation } from '@/api/@tanstack/react-query.gen';
 import { zBulkAssignment } from '@/api/zod.gen';
-import { useZodForm } from '@/components/forms/useZodForm';
+import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormDialog } from '@/components/ui/FormDialog';
@@ -71,7 +71,10 @@ export function AssignSurveysDialog({
       isBusy={assignment.isPending}
       error={assignment.error}
       onSubmit={form.handleSubmit((values) =>
-        assignment.mutate({ client, body: { ...values, selection } }),
+        assignment.mutate(
+          { client, body: { ...values, selection } },
+          { onError: (error) => applyFieldErrors(form, error) },
+        ),
       )}
       onClose={onClose}
     >

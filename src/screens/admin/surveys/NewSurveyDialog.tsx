@@ -6,7 +6,7 @@ import { FormProvider, useController } from 'react-hook-form';
 import type { PropertySummary } from '@/api';
 import { createSurveyMutation } from '@/api/@tanstack/react-query.gen';
 import { zNewSurvey } from '@/api/zod.gen';
-import { useZodForm } from '@/components/forms/useZodForm';
+import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
@@ -47,7 +47,9 @@ export function NewSurveyDialog({ property, onClose }: NewSurveyDialogProps): Re
       isDirty={form.formState.isDirty}
       isBusy={creation.isPending}
       error={creation.error}
-      onSubmit={form.handleSubmit((body) => creation.mutate({ client, body }))}
+      onSubmit={form.handleSubmit((body) =>
+        creation.mutate({ client, body }, { onError: (error) => applyFieldErrors(form, error) }),
+      )}
       onClose={onClose}
     >
       <FormProvider {...form}>

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { returnSurveyMutation } from '@/api/@tanstack/react-query.gen';
+import { zSurveyReturn } from '@/api/zod.gen';
+import { FormTextField } from '@/components/forms/FormFields';
+import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
+import { FormDialog } from '@/components/ui/FormDialog';
+import { Notice } from '@/components/ui/Notice';
+import { splitAddress } from '@/domain/formatting';
+import { useApiClient } from '@/hooks/useActiveSession';
+import { useSnackbar } from '@/hooks/useSnackbar';
+
+import type { DecisionDialogProps } from './decisionDialogProps';
+import { isActiveSurveyor } from '../../surveyStates';
+
+
+export function ReturnSurveyDialog({
+  review: { survey, surveyor },
+  onDecided,
+  onClose,
+}: DecisionDialogProps): ReactElement {
+  const client = useApiClient();
+  const { showMessage } = useSnackbar();
+  const form = useZodForm(zSurveyReturn, { version: survey.version, comment: '' });
+  const surveyReturn = useMutation({
+    ...returnSurveyMutation(),
+    onSuccess: () => {
+      onDecided();
+      showMessage(`Survey returned to ${surveyor.displayName}`);
+    },
+    onError: (error) => applyFieldErrors(form, error),
+  });
+
+  return (
+    <FormDialog
+      title={`Return ${splitAddress(survey.property.address).addressLine}`}
+      submitLabel="Return survey"
+      isDirty={form.formState.isDirty}
+      isBusy={surveyReturn.isPending}
+      error={surveyReturn.error}
+      onSubmit={form.handleSubmit((body) =>
+        surveyReturn.mutate({ client, path: { id: survey.id }, body }),
+      )}
+      onClose={onClose}
+    >
+      {!isActiveSurveyor(surveyor) && (
+        <Notice tone="warning">
+          {`${surveyor.displayName} is no longer an active surveyor. Reassign the survey once it is returned.`}
+        </Notice>
+      )}
+      <FormTextField
+        autoFocus
+        multiline
+        control={form.control}
+        name="comment"
+        label="Comment"
+        hint={`Tell ${surveyor.displayName} what to check or correct.`}
+      />
+    </FormDialog>
+  );
+}

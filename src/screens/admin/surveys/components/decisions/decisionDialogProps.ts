@@ -1,0 +1,7 @@
+import type { SurveyReview } from '@/api';
+
+export interface DecisionDialogProps {
+  review: SurveyReview;
+  onDecided: () => void;
+  onClose: () => void;
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RepairLineRecord } from '@/api';
+import type { Column } from '@/components/table/columns';
+import { Table } from '@/components/table/Table';
+import { Card } from '@/components/ui/Card';
+import { PriorityBadge } from '@/components/ui/DomainBadges';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { TotalsTree } from '@/components/ui/TotalsTree';
+import { formatPence } from '@/domain/formatting';
+import { formatUnit } from '@/domain/labels';
+import { space } from '@/theme/tokens';
+
+
+import { EmptyCard } from './EmptyCard';
+import { renderRecordPhotos } from './evidenceColumns';
+import { RecordedCaption } from './RecordedCaption';
+import { useReview } from '../../hooks/useReview';
+
+function RepairDescription({ line }: { line: RepairLineRecord }): ReactElement {
+  const review = useReview();
+  return (
+    <Stack gap="xs">
+      <View>
+        <Text>{line.description}</Text>
+        <RecordedCaption record={line} />
+      </View>
+      {line.notes !== '' && <Text variant="caption">{line.notes}</Text>}
+      {renderRecordPhotos(review, line)}
+    </Stack>
+  );
+}
+
+const COLUMNS: Column<RepairLineRecord>[] = [
+  { title: 'Code', width: 64, renderCell: ({ code }) => code },
+  {
+    title: 'Description',
+    isPrimary: true,
+    renderCell: (line) => <RepairDescription line={line} />,
+  },
+  {
+    title: 'Priority',
+    width: 80,
+    renderCell: ({ priority }) => <PriorityBadge priority={priority} />,
+  },
+  {
+    title: 'Quantity',
+    width: 76,
+    align: 'right',
+    renderCell: ({ quantity, unit }) => `${quantity} ${formatUnit(unit)}`,
+  },
+  {
+    title: 'Rate',
+    width: 76,
+    align: 'right',
+    renderCell: ({ unitRatePence }) => formatPence(unitRatePence),
+  },
+  {
+    title: 'Total',
+    width: 96,
+    align: 'right',
+    renderCell: ({ lineTotalPence }) => <Text weight="bold">{formatPence(lineTotalPence)}</Text>,
+  },
+];
+
+export function RepairsCard(): ReactElement {
+  const { survey, rateSetName } = useReview();
+  if (survey.repairLines.length === 0) {
+    return <EmptyCard title="Repairs" />;
+  }
+  return (
+    <Card isFlush title="Repairs" trailing={rateSetName}>
+      <Table label="Repairs" columns={COLUMNS} items={survey.repairLines} getKey={({ id }) => id} />
+      <View style={styles.totals}>
+        <TotalsTree repairLines={survey.repairLines} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ totals: { padding: space.lg } });
