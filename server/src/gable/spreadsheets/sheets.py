@@ -43,6 +43,8 @@ def build_unreadable_error(message: str) -> InvalidInputError:
 
 
 def read_candidate_sheets(content: bytes, *, sheet_name: str | None) -> Iterator[Sheet]:
+    if not content:
+        raise build_unreadable_error("This file is empty.")
     if content.startswith(WORKBOOK_SIGNATURES):
         return read_workbook_sheets(content, sheet_name=sheet_name)
     return read_csv_sheets(content)

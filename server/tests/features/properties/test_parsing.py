@@ -84,3 +84,9 @@ def test_address_columns_are_joined(column_names, cells, expected_address):
     _, [parsed] = parse_property_lines(f"UPRN,{column_names}", f"100023,{cells}")
 
     assert parsed.values.address == expected_address
+
+
+def test_town_alone_is_not_an_address():
+    _, [parsed] = parse_property_lines("UPRN,Address Line 1,Town", "100023,,Leeds")
+
+    assert parsed.values.address is None

@@ -25,13 +25,8 @@ ADDRESS_ALIASES = (
     "street address",
     "street",
     "street name",
-    "locality",
-    "town",
-    "post town",
-    "town/city",
-    "city",
-    "county",
 )
+TOWN_ALIASES = ("locality", "town", "post town", "town/city", "city", "county")
 TYPE_ALIASES = ("property type", "dwelling type", "type", "asset type")
 BUILD_YEAR_ALIASES = (
     "build year",
@@ -63,6 +58,7 @@ def list_property_fields(*, is_address_required: bool) -> list[ImportField]:
             is_required=is_address_required,
             is_multi_column=True,
         ),
+        ImportField("town", "town", TOWN_ALIASES, is_multi_column=True),
         ImportField("postcode", "postcode", ("postcode", "postal code")),
         ImportField("propertyType", "property type", TYPE_ALIASES),
         ImportField("buildYear", "build year", BUILD_YEAR_ALIASES),

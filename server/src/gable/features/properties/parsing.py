@@ -57,7 +57,7 @@ def parse_property(row: Row, reference: str, warnings: list[str]) -> ParsedPrope
         cells["accessNotes"], label="access note", max_length=MAX_LONG_TEXT_LENGTH
     )
     values = PropertyValues(
-        address=parse_address(cells["address"]) or None,
+        address=parse_address(cells["address"], cells["town"]) or None,
         postcode=parse_postcode(cells["postcode"], warnings) or None,
         property_type=parse_property_type(cells["propertyType"], warnings),
         build_year=parse_integer(cells["buildYear"], "build year", BUILD_YEARS, warnings),
@@ -67,8 +67,17 @@ def parse_property(row: Row, reference: str, warnings: list[str]) -> ParsedPrope
     return ParsedProperty(row.line_number, reference, values)
 
 
-def parse_address(cell: Cell) -> str:
-    """Drop blank and repeated parts, and join a house number to its street."""
+def parse_address(address_cell: Cell, town_cell: Cell) -> str:
+    """Join the distinct parts of both cells. A town alone is not an address."""
+    street_parts = split_address(address_cell)
+    if not street_parts:
+        return ""
+    address = ", ".join(dict.fromkeys(street_parts + split_address(town_cell)))
+    return parse_text(address, label="address", max_length=MAX_SHORT_TEXT_LENGTH)
+
+
+def split_address(cell: Cell) -> list[str]:
+    """Split `cell` on commas, keeping a house number with its street."""
     parts: list[str] = []
     for text in parse_text(cell, label="address", max_length=MAX_LONG_TEXT_LENGTH).split(","):
         part = parse_text(text.strip(), label="address", max_length=MAX_SHORT_TEXT_LENGTH)
@@ -77,8 +86,7 @@ def parse_address(cell: Cell) -> str:
             parts.append(f"{number} {part.removeprefix(f'{number} ')}")
         elif part:
             parts.append(part)
-    address = ", ".join(dict.fromkeys(parts))
-    return parse_text(address, label="address", max_length=MAX_SHORT_TEXT_LENGTH)
+    return parts
 
 
 def parse_postcode(cell: Cell, warnings: list[str]) -> str:
