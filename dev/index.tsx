@@ -3,7 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { logError } from '@/core/logging/logError';
-import { BrowserSurveysScreen } from '@/screens/browser-surveys/BrowserSurveysScreen';
+import { createCaptureArea } from '@/navigation/captureArea';
 import { createSessionStore } from '@/services/session/sessionStore';
 import { loadWebFonts } from '@/theme/webFonts';
 
@@ -12,7 +12,7 @@ import { createDevEnvironment } from './environment';
 
 const environment = createDevEnvironment();
 const sessionStore = createSessionStore(environment.dependencies);
-const surveyorArea = { Navigator: BrowserSurveysScreen };
+const surveyorArea = createCaptureArea(environment.captureAdapters);
 
 if (environment.preview) {
   loadWebFonts().catch((error) => logError('loadWebFonts', error));

@@ -11,11 +11,8 @@ import {
   resolvePath,
   SIGN_IN_PATH,
 } from './redirects';
+import { mapRoutePaths } from './routePaths';
 import type { SurveyorArea } from './surveyorArea';
-
-export function mapRoutePaths(routes: { name: string; path: string }[]): Record<string, string> {
-  return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
-}
 
 export function createLinking(
   sessionState: SessionState,

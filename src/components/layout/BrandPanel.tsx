@@ -94,6 +94,6 @@ export function BrandPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { flex: 1, maxWidth: 720, backgroundColor: tones.primary.main },
-  text: { maxWidth: 540, alignSelf: 'center', padding: space.xxxl },
+  text: { maxWidth: 430, alignSelf: 'center', padding: space.xxxl },
   terrace: { aspectRatio: TERRACE_WIDTH / TERRACE_HEIGHT },
 });

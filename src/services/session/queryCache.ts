@@ -9,7 +9,7 @@ const MIN_REFETCH_INTERVAL_MS = 2_000;
 
 /** One client serves one session, so cached data cannot cross accounts. */
 export function createQueryClient(connection?: SessionConnection): QueryClient {
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       // The default network mode pauses offline, which would hide errors and block SQLite.
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
@@ -23,8 +23,15 @@ export function createQueryClient(connection?: SessionConnection): QueryClient {
           connection?.expireSession(failure);
         }
       },
+      // A write refreshes the screen even while the socket is down.
+      onSettled() {
+        if (!connection?.hasEnded()) {
+          void queryClient.invalidateQueries({ predicate: isServerQuery });
+        }
+      },
     }),
   });
+  return queryClient;
 }
 
 /** The generated client's query keys start with an object, and local ones with a string. */

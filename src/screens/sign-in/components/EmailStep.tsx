@@ -30,10 +30,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const submitForm = form.handleSubmit(({ email }) => requestCode.mutate(email));
 
   return (
-    <StandalonePage
-      title="Sign in"
-      description="Enter your work email, and we will send you a one-time code."
-    >
+    <StandalonePage title="Sign in" description="We will send a one-time code to your work email.">
       {sessionState.status === 'expired' && (
         <Notice tone="warning" title="You were signed out.">
           {sessionState.reason}
