@@ -1,0 +1,60 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 50;
+
+export interface ServerProcess {
+  url: string;
+  stop(): Promise<void>;
+}
+
+/** Returns the first truthy result of `readValue`. */
+export async function waitUntil<Value>(
+  readValue: () => Promise<Value | false | undefined>,
+  timeoutMs = 60_000,
+): Promise<Value> {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await readValue();
+    if (value) {
+      return value;
+    }
+    await delay(POLL_INTERVAL_MS);
+  }
+  throw new Error(`readValue was not truthy within timeoutMs ${timeoutMs}`);
+}
+
+export async function findFreePort(): Promise<number> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Starts the server's dev entry on an empty, temporary database. */
+export async function startServerProcess(): Promise<ServerProcess> {
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const command = `-C server run python -m dev --temporary --no-demo-data --port ${port}`;
+  const child = spawn('poetry', command.split(' '), { stdio: ['ignore', 'ignore', 'pipe'] });
+  const exit = once(child, 'exit');
+  let errorOutput = '';
+  child.stderr.on('data', (chunk) => (errorOutput = (errorOutput + chunk).slice(-4000)));
+
+  await waitUntil(async () => {
+    if (child.exitCode !== null) {
+      throw new Error(`The server exited with code ${child.exitCode}: ${errorOutput}`);
+    }
+    return fetch(`${url}/health`).catch(() => false);
+  });
+  return {
+    url,
+    async stop() {
+      child.kill();
+      await exit;
+    },
+  };
+}
