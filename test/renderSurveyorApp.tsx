@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { readSetting } from '@/core/database/settings';
+import { readSetting } from '@/core/database/settingsTable';
 import { SurveyorNavigator } from '@/navigation/SurveyorNavigator';
 import type { SurveyorStackParams } from '@/screens/routes';
 
