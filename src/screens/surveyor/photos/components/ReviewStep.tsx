@@ -1,0 +1,94 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { FormTextField } from '@/components/forms/FormFields';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Stack';
+import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
+import { addPhoto } from '@/services/photos/addPhoto';
+import { space } from '@/theme/tokens';
+
+import { SaveFailureNotice } from '../../records/components/SaveFailureNotice';
+import { ensureParentFinding } from '../../records/findingParents';
+import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
+import type { CapturedImage, PhotoTarget } from '../capturedImage';
+import { CaptureDetails } from './CaptureDetails';
+
+interface ReviewStepProps {
+  capturedImage: CapturedImage;
+  target: PhotoTarget;
+  form: UseFormReturn<{ caption?: string }, unknown, { caption: string }>;
+  onRetake: () => void;
+  onSaved: () => void;
+}
+
+export function ReviewStep({
+  capturedImage,
+  target: { parentType, parentId },
+  form,
+  onRetake,
+  onSaved,
+}: ReviewStepProps): ReactElement {
+  const { survey } = useLoadedSurvey();
+  const save = useDeviceMutation(
+    async (storage, caption: string) => {
+      await ensureParentFinding(storage, survey, parentId);
+      await addPhoto(storage, {
+        ...capturedImage,
+        surveyId: survey.id,
+        parentType,
+        parentId,
+        caption,
+      });
+    },
+    { onSuccess: onSaved },
+  );
+
+  return (
+    <>
+      <Image
+        source={capturedImage.image.uri}
+        contentFit="contain"
+        accessibilityLabel="Photo to save"
+        style={styles.image}
+      />
+      <Card style={styles.panel}>
+        <CaptureDetails {...capturedImage} />
+        <FormTextField
+          control={form.control}
+          name="caption"
+          label="Caption"
+          placeholder="Optional"
+          returnKeyType="done"
+        />
+        {save.isError && <SaveFailureNotice />}
+        <Row wrap>
+          <Button
+            label="Retake"
+            variant="outlined"
+            icon="camera-retake-outline"
+            disabled={save.isPending}
+            onPress={onRetake}
+            style={styles.button}
+          />
+          <Button
+            label="Save photo"
+            tone="success"
+            isBusy={save.isPending}
+            onPress={form.handleSubmit(({ caption }) => save.mutate(caption))}
+            style={styles.button}
+          />
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { flex: 1 },
+  panel: { margin: space.sm },
+  button: { flexGrow: 1 },
+});

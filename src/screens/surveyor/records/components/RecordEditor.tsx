@@ -1,0 +1,133 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { ScrollBody } from '@/components/layout/ScreenBody';
+import { SurveyFrame } from '@/components/sync/SurveyFrame';
+import { Button } from '@/components/ui/Button';
+import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
+import { filterByParent } from '@/domain/recordParents';
+import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { deleteRecord } from '@/services/survey-records/recordWrites';
+import type { DeviceStorage } from '@/services/surveyor/deviceStorage';
+
+import { DeleteRecordButton } from './DeleteRecordButton';
+import { SaveFailureNotice } from './SaveFailureNotice';
+import { PhotoField } from '../../photos/components/PhotoField';
+import type { EditedRecord } from '../hooks/useEditedRecord';
+import { useLoadedSurvey } from '../hooks/useLoadedSurvey';
+
+const EDITOR_KINDS = {
+  repair_line: { label: 'Repair', photoParentType: 'repair' },
+  hazard: { label: 'Hazard', photoParentType: 'hazard' },
+  no_access_visit: { label: 'Visit', photoParentType: 'no_access' },
+} as const;
+
+interface RecordEditorProps<Input extends FieldValues, Output> extends EditedRecord<
+  keyof typeof EDITOR_KINDS
+> {
+  title: string;
+  /** Names an existing record in its delete dialog. */
+  subject: string | undefined;
+  form: UseFormReturn<Input, unknown, Output>;
+  onSave: (storage: DeviceStorage, values: Output) => Promise<void>;
+  /** Set when state outside `form` has changed. */
+  hasOtherChanges?: boolean;
+  /** Shown above the Save button. */
+  footerSummary?: ReactNode;
+  /** A step that replaces the form and its footer, such as the rate search. */
+  step?: ReactNode;
+  /** When set, Back calls it and stays on the screen. */
+  onStepBack?: () => void;
+  children: ReactNode;
+}
+
+/** The screen around a form that has a Save button: photos, delete, and the question on Back. */
+export function RecordEditor<Input extends FieldValues, Output>({
+  reference,
+  record,
+  title,
+  subject,
+  form,
+  onSave,
+  hasOtherChanges = false,
+  footerSummary,
+  step,
+  onStepBack,
+  children,
+}: RecordEditorProps<Input, Output>): ReactElement {
+  const { survey, isReadOnly } = useLoadedSurvey();
+  const navigation = useNavigation();
+  const { showMessage, showError } = useSnackbar();
+  const { isDirty } = useFormState({ control: form.control });
+  const [phase, setPhase] = useState<'editing' | 'confirming_discard' | 'closing'>('editing');
+  const { label, photoParentType } = EDITOR_KINDS[reference.entity];
+  // Photos are stored as they are taken, so discarding a new record has to delete them.
+  const draftPhotos = record ? [] : filterByParent(survey.photos, reference.id);
+  const hasChanges = isDirty || hasOtherChanges || draftPhotos.length > 0;
+
+  usePreventRemove(
+    phase !== 'closing' && (hasChanges || onStepBack !== undefined),
+    onStepBack ?? (() => setPhase('confirming_discard')),
+  );
+
+  useEffect(() => {
+    if (phase === 'closing') {
+      navigation.goBack();
+    }
+  }, [navigation, phase]);
+
+  function closeWithMessage(message: string): void {
+    showMessage(message);
+    setPhase('closing');
+  }
+
+  const save = useDeviceMutation(onSave, { onSuccess: () => closeWithMessage(`${label} saved`) });
+  const photoDeletion = useDeviceMutation(
+    (storage, id: string) => deleteRecord(storage, { entity: 'photo', surveyId: survey.id, id }),
+    { onError: showError },
+  );
+
+  function discardChanges(): void {
+    draftPhotos.forEach(({ id }) => photoDeletion.mutate(id));
+    setPhase('closing');
+  }
+
+  const footer = (
+    <>
+      {save.isError && <SaveFailureNotice />}
+      {footerSummary}
+      <Button
+        label={`Save ${label.toLowerCase()}`}
+        tone="success"
+        isBusy={save.isPending || save.isSuccess}
+        disabled={isReadOnly}
+        onPress={form.handleSubmit((values) => save.mutate(values))}
+      />
+    </>
+  );
+
+  return (
+    <SurveyFrame survey={survey} title={title} trailing={null} footer={!step && footer}>
+      {step || (
+        <ScrollBody>
+          {children}
+          <PhotoField parentType={photoParentType} parentId={reference.id} subject={label} />
+          {record && subject && (
+            <DeleteRecordButton
+              label={`Delete ${label.toLowerCase()}`}
+              entity={reference.entity}
+              record={record}
+              subject={subject}
+              onDeleted={() => closeWithMessage(`${label} deleted`)}
+            />
+          )}
+        </ScrollBody>
+      )}
+      {phase === 'confirming_discard' && (
+        <DiscardChangesDialog onConfirm={discardChanges} onClose={() => setPhase('editing')} />
+      )}
+    </SurveyFrame>
+  );
+}
