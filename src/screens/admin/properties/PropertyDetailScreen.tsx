@@ -1,0 +1,59 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { getPropertyOptions } from '@/api/@tanstack/react-query.gen';
+import { AdminPage } from '@/components/layout/AdminPage';
+import { Badge } from '@/components/ui/Badge';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { joinDetails } from '@/domain/formatting';
+import { useApiClient } from '@/hooks/useActiveSession';
+import type { AdminStackParams } from '@/screens/routes';
+
+import { LatestConditionCard } from './components/LatestConditionCard';
+import { PropertyActions } from './components/PropertyActions';
+import { PropertyDetailsCards } from './components/PropertyDetailsCards';
+import { SurveyHistoryCard } from './components/SurveyHistoryCard';
+
+export function PropertyDetailScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<AdminStackParams, 'PropertyDetail'>): ReactElement {
+  const client = useApiClient();
+  const query = useQuery(getPropertyOptions({ client, path: { id: route.params.propertyId } }));
+  const property = query.data;
+
+  function openSurvey(surveyId: string): void {
+    navigation.navigate('SurveyReview', { surveyId });
+  }
+
+  return (
+    <AdminPage
+      title={property?.address ?? 'Property'}
+      subtitle={property && joinDetails(property.reference, property.postcode)}
+      badge={property?.deleted && <Badge label="Deleted" tone="error" />}
+      backLink={{
+        label: 'Back to Properties',
+        onPress: () => navigation.popTo('PropertyList', undefined, { merge: true }),
+      }}
+      actions={property && <PropertyActions property={property} />}
+    >
+      <QueryView query={query}>
+        {(detail) => (
+          <>
+            {detail.deleted && (
+              <Notice tone="warning" title="This property is deleted.">
+                It is left out of lists and figures. Restore it to edit or survey it. Its cancelled
+                surveys can then be reinstated.
+              </Notice>
+            )}
+            <PropertyDetailsCards property={detail} />
+            <SurveyHistoryCard surveys={detail.surveys} onOpenSurvey={openSurvey} />
+            <LatestConditionCard conditions={detail.conditions} onOpenSurvey={openSurvey} />
+          </>
+        )}
+      </QueryView>
+    </AdminPage>
+  );
+}

@@ -1,0 +1,42 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import { importProperties, type PropertyImportReport } from '@/api';
+import type { PickedFile } from '@/core/device/sharedAdapters';
+import { useApiClient } from '@/hooks/useActiveSession';
+
+import {
+  IMPORT_TIMEOUT_MS,
+  type ImportPreview,
+  useImportPreview,
+} from '../../imports/hooks/useImportPreview';
+
+interface PropertyImport {
+  preview: ImportPreview<PropertyImportReport>;
+  submission: UseMutationResult<PropertyImportReport, Error, void>;
+}
+
+export function usePropertyImport(file: PickedFile, updateExisting: boolean): PropertyImport {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const requestOptions = { client, throwOnError: true, timeout: IMPORT_TIMEOUT_MS } as const;
+
+  const preview = useImportPreview({
+    file,
+    optionsKey: updateExisting,
+    requestPreview: (source, signal) =>
+      importProperties({
+        ...requestOptions,
+        signal,
+        body: { ...source, updateExisting, dryRun: true },
+      }),
+  });
+  const submission = useMutation({
+    async mutationFn() {
+      const body = { ...preview.source, updateExisting };
+      return (await importProperties({ ...requestOptions, body })).data;
+    },
+    onSuccess: () => queryClient.invalidateQueries(),
+  });
+
+  return { preview, submission };
+}

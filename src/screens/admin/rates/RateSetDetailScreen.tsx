@@ -1,0 +1,44 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { AdminPage } from '@/components/layout/AdminPage';
+import { formatCount, formatDate, joinDetails } from '@/domain/formatting';
+import type { AdminStackParams } from '@/screens/routes';
+
+import { RateItemTable } from './components/RateItemTable';
+import { RateSetActions } from './components/RateSetActions';
+import { RateSetBadge } from './components/RateSetBadge';
+import { useRateItems } from './hooks/useRateItems';
+
+export function RateSetDetailScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<AdminStackParams, 'RateSetDetail'>): ReactElement {
+  const { rateSetId } = route.params;
+  const rateSet = useRateItems(rateSetId).query.data?.rateSet;
+
+  function openRateSets(): void {
+    navigation.popTo('RateSetList');
+  }
+
+  return (
+    <AdminPage
+      title={rateSet?.name ?? 'Rate set'}
+      subtitle={
+        rateSet &&
+        joinDetails(
+          `${formatCount(rateSet.itemCount, 'rate')}, excluding VAT`,
+          `Imported ${formatDate(rateSet.importedAt)}`,
+        )
+      }
+      badge={rateSet && <RateSetBadge rateSet={rateSet} />}
+      backLink={{ label: 'Back to Schedule of rates', onPress: openRateSets }}
+      actions={
+        rateSet &&
+        !rateSet.active && <RateSetActions rateSet={rateSet} onDiscarded={openRateSets} />
+      }
+    >
+      <RateItemTable rateSetId={rateSetId} />
+    </AdminPage>
+  );
+}

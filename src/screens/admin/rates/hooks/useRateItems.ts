@@ -1,0 +1,27 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { output } from 'zod';
+
+import type { RateItemPage } from '@/api';
+import { listRateItemsOptions } from '@/api/@tanstack/react-query.gen';
+import { zListRateItemsQuery } from '@/api/zod.gen';
+import { type ListControls, useListParams } from '@/components/table/useListParams';
+import { useApiClient } from '@/hooks/useActiveSession';
+
+const querySchema = zListRateItemsQuery.extend({
+  sort: zListRateItemsQuery.shape.sort.default('code'),
+});
+
+export interface RateItems {
+  list: ListControls<output<typeof querySchema>>;
+  query: UseQueryResult<RateItemPage, unknown>;
+}
+
+export function useRateItems(rateSetId: string): RateItems {
+  const client = useApiClient();
+  const list = useListParams(querySchema);
+  const query = useQuery({
+    ...listRateItemsOptions({ client, path: { id: rateSetId }, query: list.query }),
+    placeholderData: keepPreviousData,
+  });
+  return { list, query };
+}
