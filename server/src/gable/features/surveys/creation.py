@@ -1,16 +1,16 @@
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import ARRAY, ColumnElement, Date, Text, Uuid, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.change_tracking.survey_changes import mark_surveys_changed
-from gable.change_tracking.survey_history import NewSurveyEvent, append_survey_events
 from gable.core.errors import NotFoundError
 from gable.features.surveys.assignment import get_active_surveyor
 from gable.features.surveys.schemas import NewSurvey, SurveyAssignment
-from gable.features.surveys.updates import check_property_not_deleted
+from gable.features.surveys.updates import append_shared_event, check_property_not_deleted
 from gable.models.enums import SurveyEventKind
 from gable.models.properties import Property
 from gable.models.surveys import Survey
@@ -43,29 +43,30 @@ async def insert_surveys(
 ) -> list[UUID]:
     """Create one survey for each of the locked `properties`."""
     surveyor = await get_active_surveyor(session, caller=caller, surveyor_id=assignment.surveyor_id)
-    if not properties:
-        return []
 
     # Lists break ties by id, so ascending ids keep these surveys in the order of `properties`.
     survey_ids = sorted(uuid4() for _ in properties)
-    rows = [
-        {
-            "id": survey_id,
-            "org_id": caller.org_id,
-            "property_id": property_.id,
-            "surveyor_id": surveyor.id,
-            "type": assignment.type,
-            "element_list_name": get_element_list_name(assignment.type, property_.property_type),
-            "due_date": assignment.due_date,
-            "instructions": assignment.instructions.strip(),
-        }
-        for survey_id, property_ in zip(survey_ids, properties, strict=True)
+    property_ids = [property_.id for property_ in properties]
+    list_names = [
+        get_element_list_name(assignment.type, property_.property_type) for property_ in properties
     ]
-    await session.execute(insert(Survey), rows)
-    events = [
-        NewSurveyEvent(survey_id, SurveyEventKind.ASSIGNED, f"To {surveyor.display_name}")
-        for survey_id in survey_ids
-    ]
-    await append_survey_events(session, actor_id=caller.user_id, events=events)
+    columns: dict[str, ColumnElement[Any]] = {
+        "id": func.unnest(literal(survey_ids, ARRAY(Uuid))),
+        "property_id": func.unnest(literal(property_ids, ARRAY(Uuid))),
+        "element_list_name": func.unnest(literal(list_names, ARRAY(Text))),
+        "org_id": literal(caller.org_id),
+        "surveyor_id": literal(surveyor.id),
+        "type": literal(assignment.type.value),
+        "due_date": literal(assignment.due_date, Date),
+        "instructions": literal(assignment.instructions.strip()),
+    }
+    await session.execute(insert(Survey).from_select(list(columns), select(*columns.values())))
+    await append_shared_event(
+        session,
+        caller=caller,
+        survey_ids=survey_ids,
+        kind=SurveyEventKind.ASSIGNED,
+        comment=f"To {surveyor.display_name}",
+    )
     await mark_surveys_changed(session, org_id=caller.org_id, survey_ids=survey_ids)
     return survey_ids

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, func, select
+from sqlalchemy import Select, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
@@ -31,22 +31,29 @@ async def list_surveys(
     session: AsyncSession, *, caller: Caller, query: SurveyListQuery
 ) -> Page[SurveyListItem]:
     conditions = build_survey_conditions(caller, query)
-    sort_column = SORT_COLUMNS[query.sort]
-    ordering = sort_column.desc() if query.direction == "desc" else sort_column.asc()
-    # PostgreSQL drops an outer join that `ordering` does not use, and sorts ids alone in memory.
+    # Ids alone are small enough for PostgreSQL to sort in memory.
     survey_ids = await session.scalars(
-        select(Survey.id)
-        .outerjoin(Property)
-        .outerjoin(User, User.id == Survey.surveyor_id)
-        .where(*conditions)
-        .order_by(ordering.nulls_last(), Survey.id)
-        .offset(query.offset)
-        .limit(query.page_size)
+        select_sorted_ids(query).where(*conditions).offset(query.offset).limit(query.page_size)
     )
     return Page(
         items=await load_list_items(session, survey_ids.all()),
-        total_count=await session.scalar(select(func.count(Survey.id)).where(*conditions)),
+        total_count=await session.scalar(select(func.count()).where(*conditions)),
     )
+
+
+def select_sorted_ids(query: SurveyListQuery) -> Select[UUID]:
+    sort_column = SORT_COLUMNS[query.sort]
+    ordering = sort_column.desc() if query.direction == "desc" else sort_column.asc()
+    statement = select(Survey.id)
+    match query.sort:
+        case "address":
+            # The org_id condition lets PostgreSQL read the address index in order.
+            statement = statement.join(Property).where(Property.org_id == Survey.org_id)
+        case "surveyor":
+            statement = statement.join(User)
+        case "dueDate" | "completedAt":
+            ordering = ordering.nulls_last()
+    return statement.order_by(ordering, Survey.id)
 
 
 async def load_list_items(

@@ -4,19 +4,18 @@ from collections.abc import Collection, Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_not_found_error, build_survey_scope
 from gable.change_tracking.survey_changes import lock_surveys
-from gable.change_tracking.survey_history import NewSurveyEvent, append_survey_events
 from gable.core.database import match_any_id
 from gable.core.errors import ConflictError
 from gable.features.surveys.details import get_survey_detail
 from gable.models.enums import SurveyEventKind, SurveyStatus
 from gable.models.properties import Property
-from gable.models.surveys import Survey
+from gable.models.surveys import Survey, SurveyEvent
 from gable.schemas.surveys import SurveyDetail
 
 
@@ -87,8 +86,28 @@ async def update_surveys_with_event(
         .values(**values)
         .execution_options(synchronize_session=False)
     )
-    events = [NewSurveyEvent(survey_id, event_kind, comment) for survey_id in survey_ids]
-    await append_survey_events(session, actor_id=caller.user_id, events=events)
+    await append_shared_event(
+        session, caller=caller, survey_ids=survey_ids, kind=event_kind, comment=comment
+    )
+
+
+async def append_shared_event(
+    session: AsyncSession,
+    *,
+    caller: Caller,
+    survey_ids: Collection[UUID],
+    kind: SurveyEventKind,
+    comment: str,
+) -> None:
+    """Append the same event to the history of each survey in `survey_ids`, in one statement."""
+    columns: dict[str, ColumnElement[Any]] = {
+        "survey_id": func.unnest(literal(list(survey_ids), ARRAY(Uuid))),
+        "actor_id": literal(caller.user_id),
+        "kind": literal(kind.value),
+        "comment": literal(comment),
+        "occurred_at": func.now(),
+    }
+    await session.execute(insert(SurveyEvent).from_select(list(columns), select(*columns.values())))
 
 
 async def reload_survey_detail(

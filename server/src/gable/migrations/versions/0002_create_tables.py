@@ -297,6 +297,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_surveys")),
     )
     op.create_index(
+        op.f("ix_surveys_org_id_created_at"), "surveys", ["org_id", "created_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_surveys_org_id_status_completed_at"),
         "surveys",
         ["org_id", "status", "completed_at"],
@@ -804,6 +807,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_surveys_surveyor_id_change_sequence"), table_name="surveys")
     op.drop_index(op.f("ix_surveys_property_id"), table_name="surveys")
     op.drop_index(op.f("ix_surveys_org_id_status_completed_at"), table_name="surveys")
+    op.drop_index(op.f("ix_surveys_org_id_created_at"), table_name="surveys")
     op.drop_table("surveys")
     op.drop_table("rate_items")
     op.drop_table("change_counters")
