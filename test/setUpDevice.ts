@@ -5,7 +5,7 @@ import { TestDevice } from './testDevice';
 
 const openDevices: TestDevice[] = [];
 
-afterEach(() => Promise.all(openDevices.splice(0).map((device) => device.services.close())));
+afterEach(() => Promise.all(openDevices.splice(0).map((device) => device.dispose())));
 
 export async function signInDevice(server: Pick<FakeServer, 'handleRequest' | 'user' | 'token'>) {
   const device = new TestDevice(server.handleRequest);

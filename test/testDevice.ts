@@ -34,6 +34,7 @@ export function createFakeStorageAdapters(network: TestNetwork) {
       (photoStores[userId] ??= new FakePhotoFileStore(network)),
     generateId: (): string => randomUUID(),
     acquireWakeLock: () => () => {},
+    freeDatabases: () => Object.values(databases).forEach((database) => database.close()),
   };
 }
 
@@ -92,6 +93,11 @@ export class TestDevice {
   async restartApp() {
     await this.services.close();
     await this.signIn(this.account);
+  }
+
+  async dispose() {
+    await this.services.close();
+    this.adapters.freeDatabases();
   }
 
   async runSync(trigger: SyncTrigger = 'manual') {

@@ -58,7 +58,11 @@ async def mark_surveys_changed(
     surveyor_ids = await session.scalars(
         update(Survey)
         .where(Survey.id == changed.c.id, changed.c.surveyor_id == counters.c.surveyor_id)
-        .values(change_sequence=counters.c.value - changed.c.row_number + 1, updated_at=func.now())
+        .values(
+            change_sequence=counters.c.value - changed.c.row_number + 1,
+            # An approved survey never changes, although a replayed op resends it.
+            updated_at=func.coalesce(Survey.approved_at, func.now()),
+        )
         .returning(Survey.surveyor_id)
         .execution_options(synchronize_session=False)
     )
