@@ -39,7 +39,7 @@ class ReportContent:
     approver_name: str | None
     rate_set_name: str | None
     element_sections: list[ElementSection]
-    finding_labels: dict[UUID | None, str]
+    record_labels: dict[UUID | None, str]
     # The key None holds the survey's own photos, and those whose parent is deleted.
     photos_by_parent_id: PhotosByParentId
 
@@ -58,6 +58,7 @@ async def load_report_content(
         select(RateSet.name).where(RateSet.id == survey.rate_set_id)
     )
     photos_by_parent_id = group_photos_by_parent(survey)
+    repair_labels = {line.id: line.description for line in survey.repair_lines}
     return ReportContent(
         survey=survey,
         organisation_name=organisation.name,
@@ -65,7 +66,7 @@ async def load_report_content(
         approver_name=approver_name,
         rate_set_name=rate_set_name,
         element_sections=build_element_sections(survey, photos_by_parent_id),
-        finding_labels=build_finding_labels(survey),
+        record_labels=build_finding_labels(survey) | repair_labels,
         photos_by_parent_id=photos_by_parent_id,
     )
 

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
@@ -53,8 +53,12 @@ interface StepRowProps {
 
 export function StepRow({ hazardCaseId, step, isReadOnly }: StepRowProps): ReactElement {
   const client = useApiClient();
+  const queryClient = useQueryClient();
   const { showMessage, showError } = useSnackbar();
-  const { mutate, isPending } = useMutation(updateHazardCaseMutation({ client }));
+  const { mutate, isPending } = useMutation({
+    ...updateHazardCaseMutation({ client }),
+    onSettled: () => queryClient.invalidateQueries(),
+  });
   const badge = getStepBadge(step, isReadOnly, useCurrentTime());
   const isCompleted = step.completedAt !== null;
   const actionLabel = isCompleted ? 'Undo' : 'Mark done';

@@ -6,8 +6,13 @@
 <span class="badge grade-{{ grade }}">{{ GRADE_LABELS[grade] }}</span>
 {% endmacro %}
 
-{% macro render_notes(notes) %}
-{% if notes %}<p class="notes">{{ notes }}</p>{% endif %}
+{% macro render_notes_row(notes, column_count, indent=false) %}
+{% if notes %}
+<tr class="notes continuation">
+  {% if indent %}<td></td>{% endif %}
+  <td colspan="{{ column_count }}">{{ notes }}</td>
+</tr>
+{% endif %}
 {% endmacro %}
 
 {# Names appear on each record only when the survey has more than one surveyor. #}
@@ -21,7 +26,7 @@
 </p>
 {% endmacro %}
 
-{% macro render_photo(photo, names_finding=false) %}
+{% macro render_photo(photo, names_parent=false) %}
 <figure>
   {% if photo.remote_key %}
   <img src="{{ photo_urls[photo.remote_key] }}" alt="{{ photo.caption }}">
@@ -30,7 +35,7 @@
   {% endif %}
   <figcaption>
     <p>
-      {% if names_finding %}<b>{{ finding_labels[photo.parent_id] }}.</b>{% endif %}
+      {% if names_parent %}<b>{{ record_labels[photo.parent_id] }}</b><br>{% endif %}
       {{ photo.caption }}
     </p>
     <p class="detail">
@@ -44,11 +49,11 @@
 </figure>
 {%- endmacro %}
 
-{% macro render_photo_rows(photos, column_count, names_finding=false) %}
+{% macro render_photo_rows(photos, column_count, names_parent=false) %}
 {% for row_photos in photos | batch(3) %}
-<tr class="photos {{ 'continuation' if loop.first and not names_finding else '' }}">
+<tr class="photos {% if loop.first %}{{ 'gallery' if names_parent else 'continuation' }}{% endif %}">
   <td colspan="{{ column_count }}">
-    {% for photo in row_photos %}{{ render_photo(photo, names_finding) }}{% endfor %}
+    {% for photo in row_photos %}{{ render_photo(photo, names_parent) }}{% endfor %}
   </td>
 </tr>
 {% endfor %}

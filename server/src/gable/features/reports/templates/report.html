@@ -45,7 +45,7 @@
     {% set general_photos = photos_by_parent_id[none] | reject("==", cover_photo) | list %}
     {% if general_photos %}
     <h2>General photos</h2>
-    <table class="records">{{ macros.render_photo_rows(general_photos, column_count=1) }}</table>
+    <table>{{ macros.render_photo_rows(general_photos, column_count=1) }}</table>
     {% endif %}
 
     {% if survey.no_access_visits %}{% include "sections/no_access.html" %}{% endif %}

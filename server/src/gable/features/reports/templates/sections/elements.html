@@ -14,7 +14,7 @@
   {% for element, finding in section.rows %}
   {% if finding %}
   <tr>
-    <td><b>{{ element.label }}</b>{{ macros.render_notes(finding.notes) }}</td>
+    <td><b>{{ element.label }}</b></td>
     {% if finding.grade %}
     <td>{{ macros.render_grade_badge(finding.grade) }}</td>
     <td>
@@ -28,6 +28,7 @@
     {% endif %}
     <td>{{ macros.render_attribution(finding) }}</td>
   </tr>
+  {{ macros.render_notes_row(finding.notes, column_count=5) }}
   {% else %}
   <tr>
     <td><b>{{ element.label }}</b></td>

@@ -13,13 +13,13 @@
   <tr>
     <td>
       <b>{{ HAZARD_CATEGORY_LABELS[hazard.category] }}</b>
-      {% if hazard.parent_id in finding_labels %}· {{ finding_labels[hazard.parent_id] }}{% endif %}
-      {{ macros.render_notes(hazard.description) }}
+      {% if hazard.parent_id in record_labels %}· {{ record_labels[hazard.parent_id] }}{% endif %}
     </td>
     <td>{{ macros.render_badge(hazard.urgency) }}</td>
     <td>{{ hazard.likelihood | capitalize }}</td>
     <td>{{ macros.render_attribution(hazard) }}</td>
   </tr>
+  {{ macros.render_notes_row(hazard.description, column_count=4) }}
   {{ macros.render_photo_rows(photos_by_parent_id[hazard.id], column_count=4) }}
   {% endfor %}
   {% endfor %}

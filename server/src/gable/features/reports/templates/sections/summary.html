@@ -26,7 +26,7 @@
 {% if findings %}
 <tr>
   <th>{{ badge }}</th>
-  <td>{% for finding in findings %}{{ finding_labels[finding.id] }}{{ "" if loop.last else ", " }}{% endfor %}</td>
+  <td>{% for finding in findings %}{{ record_labels[finding.id] }}{{ "" if loop.last else ", " }}{% endfor %}</td>
 </tr>
 {% endif %}
 {% endmacro %}
