@@ -5,9 +5,9 @@ import type { HazardCaseSummary } from '@/api';
 import { Notice } from '@/components/ui/Notice';
 import { formatCount, splitAddress } from '@/domain/formatting';
 import { describeDueTime } from '@/domain/hazardCases';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { AdminStackParams } from '@/screens/routes';
 
-import { useCurrentTime } from './hooks/useCurrentTime';
 import { useHazardCaseOverview } from './hooks/useHazardCaseOverview';
 
 function describeEmergency(

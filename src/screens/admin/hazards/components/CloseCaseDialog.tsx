@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import type { HazardCaseDetail } from '@/api';
@@ -20,13 +20,11 @@ interface CloseCaseDialogProps {
 
 export function CloseCaseDialog({ hazardCase, onClose }: CloseCaseDialogProps): ReactElement {
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const { showMessage } = useSnackbar();
   const form = useZodForm(zHazardCaseClosure, { note: '' });
   const { mutate, isPending, error } = useMutation({
     ...closeHazardCaseMutation({ client }),
-    onSuccess: async () => {
-      await queryClient.invalidateQueries();
+    onSuccess: () => {
       showMessage('Case closed');
       onClose();
     },

@@ -4,9 +4,8 @@ import type { HazardCaseStep, HazardCaseSummary } from '@/api';
 import { Badge } from '@/components/ui/Badge';
 import { formatDate } from '@/domain/formatting';
 import { type Deadline, describeDeadline } from '@/domain/hazardCases';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { Tone } from '@/theme/tokens';
-
-import { useCurrentTime } from '../hooks/useCurrentTime';
 
 export const DEADLINE_TONES: Record<Deadline['state'], Tone> = {
   overdue: 'error',

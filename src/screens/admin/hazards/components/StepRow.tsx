@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
@@ -12,11 +12,11 @@ import { Text } from '@/components/ui/Text';
 import { formatDate, joinDetails } from '@/domain/formatting';
 import { describeDeadline, STEP_LABELS } from '@/domain/hazardCases';
 import { useApiClient } from '@/hooks/useActiveSession';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import type { Tone } from '@/theme/tokens';
 
 import { DEADLINE_TONES } from './DeadlineBadge';
-import { useCurrentTime } from '../hooks/useCurrentTime';
 
 function describeTarget({ dueAt, dueDate }: HazardCaseStep): string {
   if (dueAt !== null) {
@@ -53,12 +53,8 @@ interface StepRowProps {
 
 export function StepRow({ hazardCaseId, step, isReadOnly }: StepRowProps): ReactElement {
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const { showMessage, showError } = useSnackbar();
-  const { mutate, isPending } = useMutation({
-    ...updateHazardCaseMutation({ client }),
-    onSettled: () => queryClient.invalidateQueries(),
-  });
+  const { mutate, isPending } = useMutation(updateHazardCaseMutation({ client }));
   const badge = getStepBadge(step, isReadOnly, useCurrentTime());
   const isCompleted = step.completedAt !== null;
   const actionLabel = isCompleted ? 'Undo' : 'Mark done';

@@ -8,3 +8,7 @@ export function useHazardCaseOverview(): UseQueryResult<HazardCaseOverview, unkn
   const client = useApiClient();
   return useQuery(getHazardCaseOverviewOptions({ client }));
 }
+
+export function useOpenCaseCount(): number | undefined {
+  return useHazardCaseOverview().data?.openCount;
+}
