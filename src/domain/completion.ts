@@ -57,7 +57,7 @@ export function describeCompletionIssue(
 ): string {
   switch (issue.kind) {
     case 'ungraded_element':
-      return `${getElementLabel(referenceData, issue.elementKey)} needs a grade`;
+      return `${getElementLabel(referenceData, issue.elementKey)} not graded`;
     case 'missing_photo':
       return `${issue.room} needs a photo`;
     case 'no_rooms':

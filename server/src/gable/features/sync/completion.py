@@ -29,7 +29,7 @@ def list_element_issues(element_keys: Sequence[str], records: RecordsByEntity) -
         if finding["grade"] is not None or finding["not_present"]
     }
     return [
-        f"{ELEMENTS_BY_KEY[key].label} needs a grade"
+        f"{ELEMENTS_BY_KEY[key].label} not graded"
         for key in element_keys
         if key not in assessed_keys
     ]
