@@ -16,6 +16,7 @@ async def list_users(client, **params):
         ({"search": "ADMIN asha"}, ["Asha Admin"]),
         ({"search": "wyn@"}, ["Aled 100% Wyn"]),
         ({"search": "%"}, ["Aled 100% Wyn"]),
+        ({"direction": "desc"}, ["Sam Surveyor", "Asha Admin", "Aled 100% Wyn"]),
         ({"page": 2, "pageSize": 1}, ["Sam Surveyor"]),
     ],
 )
@@ -33,9 +34,9 @@ async def test_open_survey_count_excludes_finished_and_cancelled(admin_client, b
         await builder.create_survey(status=status)
     await builder.create_survey(cancelled_at=RECORDED_AT)
 
-    users = await list_users(admin_client)
+    users = await list_users(admin_client, sort="openSurveyCount", direction="desc")
 
-    assert [user["openSurveyCount"] for user in users] == [0, 3]
+    assert [user["openSurveyCount"] for user in users] == [3, 0]
 
 
 async def test_last_sync_time_follows_pull(admin_client, surveyor_client):

@@ -1,3 +1,13 @@
 import type { AdminRoute } from '@/screens/routeDefinitions';
 
-export const userRoutes: AdminRoute[] = [];
+import { UserListScreen } from './UserListScreen';
+
+export const userRoutes: AdminRoute[] = [
+  {
+    name: 'UserList',
+    path: 'users',
+    title: 'Users',
+    component: UserListScreen,
+    rail: { icon: 'account-multiple' },
+  },
+];

@@ -1,6 +1,7 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.features.surveys.filters import build_open_condition
@@ -14,6 +15,12 @@ OPEN_SURVEY_COUNT = (
     .where(Survey.surveyor_id == User.id, build_open_condition())
     .label("open_survey_count")
 )
+SORT_COLUMNS: dict[str, SQLColumnExpression[Any]] = {
+    "name": User.display_name.collate("natural_order"),
+    "role": User.role,
+    "openSurveyCount": OPEN_SURVEY_COUNT,
+    "lastSyncedAt": User.last_synced_at,
+}
 
 
 def build_user_conditions(org_id: UUID, query: UserQuery) -> list[ColumnElement[bool]]:
@@ -28,11 +35,16 @@ def build_user_conditions(org_id: UUID, query: UserQuery) -> list[ColumnElement[
 
 
 async def find_users(session: AsyncSession, *, org_id: UUID, query: UserQuery) -> Page[UserSummary]:
+    """Return one page of users. Deactivated users come last in every sort order."""
     conditions = build_user_conditions(org_id, query)
+    sort_column = SORT_COLUMNS[query.sort]
+    order = (
+        sort_column.nulls_first() if query.direction == "asc" else sort_column.desc().nulls_last()
+    )
     rows = await session.execute(
         select(User.__table__, OPEN_SURVEY_COUNT)
         .where(*conditions)
-        .order_by(User.active.desc(), User.display_name.collate("natural_order"), User.id)
+        .order_by(User.active.desc(), order, SORT_COLUMNS["name"], User.id)
         .offset(query.offset)
         .limit(query.page_size)
     )

@@ -1,7 +1,9 @@
+from typing import Literal
+
 from gable.models.enums import Role
 from gable.schemas.base import ApiModel
 from gable.schemas.fields import EmailAddress, RequiredShortText, ShortText
-from gable.schemas.pagination import PageQuery
+from gable.schemas.pagination import PageQuery, SortDirection
 from gable.schemas.users import UserProfile
 
 
@@ -9,6 +11,8 @@ class UserQuery(PageQuery):
     search: ShortText = ""
     role: Role | None = None
     active: bool | None = None
+    sort: Literal["name", "role", "openSurveyCount", "lastSyncedAt"] = "name"
+    direction: SortDirection = "asc"
 
 
 class UserInvitation(ApiModel):
