@@ -1,3 +1,13 @@
 import type { AdminRoute } from '@/screens/routeDefinitions';
 
-export const dashboardRoutes: AdminRoute[] = [];
+import { DashboardScreen } from './DashboardScreen';
+
+export const dashboardRoutes: AdminRoute[] = [
+  {
+    name: 'Dashboard',
+    path: '',
+    title: 'Dashboard',
+    component: DashboardScreen,
+    rail: { icon: 'view-dashboard' },
+  },
+];

@@ -1,3 +1,13 @@
 import type { AdminRoute } from '@/screens/routeDefinitions';
 
-export const renewalRoutes: AdminRoute[] = [];
+import { RenewalsScreen } from './RenewalsScreen';
+
+export const renewalRoutes: AdminRoute[] = [
+  {
+    name: 'Renewals',
+    path: 'renewals',
+    title: 'Renewals',
+    component: RenewalsScreen,
+    rail: { icon: 'chart-bar' },
+  },
+];
