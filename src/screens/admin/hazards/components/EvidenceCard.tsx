@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { HazardCaseDetail, PhotoRecord } from '@/api';
 import { RemotePhotoStrip } from '@/components/photos/RemotePhotoStrip';
@@ -10,6 +11,7 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDate, joinDetails } from '@/domain/formatting';
 import { DAMP_CAUSE_LABELS, HAZARD_LIKELIHOOD_LABELS } from '@/domain/labels';
+import { space } from '@/theme/tokens';
 
 interface FindingRowProps {
   title: string;
@@ -37,7 +39,7 @@ function FindingRow({
         </Row>
       }
       subtitle={
-        <Stack gap="sm">
+        <Stack gap="sm" style={styles.details}>
           <Text tone="neutral">
             {joinDetails(details, `Recorded ${formatDate(record.recordedAt, 'dateTime')}`)}
           </Text>
@@ -85,3 +87,7 @@ export function EvidenceCard({ hazardCase }: { hazardCase: HazardCaseDetail }): 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { paddingBottom: space.sm },
+});

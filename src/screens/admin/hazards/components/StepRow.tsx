@@ -40,9 +40,11 @@ function getStepBadge(
     return { label: 'Not recorded', tone: 'neutral' };
   }
   const deadline = describeDeadline(step, now);
-  return (
-    deadline && { label: deadline.text.replace('due', 'Due'), tone: DEADLINE_TONES[deadline.state] }
-  );
+  if (deadline === null) {
+    return null;
+  }
+  const label = deadline.state === 'upcoming' ? 'To do' : deadline.text.replace('due', 'Due');
+  return { label, tone: DEADLINE_TONES[deadline.state] };
 }
 
 interface StepRowProps {

@@ -1,5 +1,0 @@
-import { useHazardCaseOverview } from './useHazardCaseOverview';
-
-export function useOpenHazardCaseCount(): number | undefined {
-  return useHazardCaseOverview().data?.openCount;
-}
