@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import {
@@ -34,7 +34,6 @@ export function DeletePropertiesDialog({
   onClose,
 }: DeletePropertiesDialogProps): ReactElement {
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const { showMessage } = useSnackbar();
 
   const preview = useQuery({
@@ -47,7 +46,6 @@ export function DeletePropertiesDialog({
   const deletion = useMutation({
     ...deletePropertiesMutation(),
     onSuccess({ deletedCount }) {
-      void queryClient.invalidateQueries();
       showMessage(`${formatCount(deletedCount, 'property', 'properties')} deleted`);
       onDeleted();
     },

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import type { PropertySummary } from '@/api';
@@ -54,13 +54,11 @@ export function PropertyActions({ property }: { property: PropertySummary }): Re
 
 function RestoreButton({ propertyId }: { propertyId: string }): ReactElement {
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const { showError, showMessage } = useSnackbar();
   const restoration = useMutation({
     ...restorePropertyMutation(),
     onError: showError,
-    async onSuccess() {
-      await queryClient.invalidateQueries();
+    onSuccess() {
       showMessage('Property restored');
     },
   });

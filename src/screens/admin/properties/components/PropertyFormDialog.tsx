@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -31,7 +31,6 @@ interface PropertyFormDialogProps {
 
 export function PropertyFormDialog({ property, onClose }: PropertyFormDialogProps): ReactElement {
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const { showMessage } = useSnackbar();
   const form = useZodForm(zPropertyCreate, property ?? BLANK_PROPERTY);
   const { control } = form;
@@ -52,8 +51,7 @@ export function PropertyFormDialog({ property, onClose }: PropertyFormDialogProp
   const saving = useMutation({
     mutationFn: saveProperty,
     onError: (error) => applyFieldErrors(form, error),
-    async onSuccess() {
-      await queryClient.invalidateQueries();
+    onSuccess() {
       showMessage(property ? 'Property saved' : 'Property added');
       onClose();
     },

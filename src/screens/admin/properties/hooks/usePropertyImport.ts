@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { importProperties, type PropertyImportReport } from '@/api';
 import type { PickedFile } from '@/core/device/sharedAdapters';
@@ -17,7 +17,6 @@ interface PropertyImport {
 
 export function usePropertyImport(file: PickedFile, updateExisting: boolean): PropertyImport {
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const requestOptions = { client, throwOnError: true, timeout: IMPORT_TIMEOUT_MS } as const;
 
   const preview = useImportPreview({
@@ -35,7 +34,6 @@ export function usePropertyImport(file: PickedFile, updateExisting: boolean): Pr
       const body = { ...preview.source, updateExisting };
       return (await importProperties({ ...requestOptions, body })).data;
     },
-    onSuccess: () => queryClient.invalidateQueries(),
   });
 
   return { preview, submission };

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import type { RateSetSummary } from '@/api';
@@ -17,15 +17,13 @@ interface RateSetActionsProps {
 
 export function RateSetActions({ rateSet, onDiscarded }: RateSetActionsProps): ReactElement {
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const { showMessage } = useSnackbar();
   const [openDialog, setOpenDialog] = useState<'activate' | 'discard' | null>(null);
   const path = { id: rateSet.id };
 
   const activation = useMutation({
     ...activateRateSetMutation(),
-    async onSuccess() {
-      await queryClient.invalidateQueries();
+    onSuccess() {
       setOpenDialog(null);
       showMessage('Rate set activated');
     },

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { activateRateSet, importRateSet, type RateImportReport } from '@/api';
 import type { PickedFile } from '@/core/device/sharedAdapters';
@@ -35,7 +35,6 @@ export function useRateImport({
   onImported,
 }: RateImportOptions): RateImport {
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const { showMessage } = useSnackbar();
   const requestOptions = { client, throwOnError: true, timeout: IMPORT_TIMEOUT_MS } as const;
 
@@ -70,7 +69,6 @@ export function useRateImport({
   const submission = useMutation({
     mutationFn: saveRateSet,
     onSuccess(message) {
-      void queryClient.invalidateQueries();
       showMessage(message);
       onImported();
     },
