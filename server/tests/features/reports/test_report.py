@@ -121,7 +121,7 @@ async def test_repairs_show_quantity_rate_and_totals(admin_client, builder):
 
     text = await get_report_text(admin_client, survey)
 
-    assert "3.4 m² £12.50 £42.50 Total, excluding VAT £42.50" in text
+    assert "3.4 m² £12.50 £42.50 Kitchen Total, excluding VAT £42.50" in text
 
 
 async def test_record_names_both_surveyors_where_they_differ(admin_client, builder, survey):

@@ -12,7 +12,7 @@ th, td { padding: 0; text-align: left; vertical-align: top; font-weight: normal;
 h1 { font-size: 22pt; line-height: 1.2; }
 h2 { margin: 8mm 0 2.5mm; font-size: 13pt; break-after: avoid; }
 h3 { margin-bottom: 1.5mm; font-size: 9.5pt; break-after: avoid; bookmark-level: none; }
-.number { text-align: right; overflow-wrap: normal; }
+.number { text-align: right; }
 .detail { font-size: 7.5pt; line-height: 1.65; color: #657172; }
 .section-note { margin: -2mm 0 2.5mm; color: #657172; break-after: avoid; }
 .about { margin-top: 6mm; font-size: 7.5pt; color: #657172; break-before: avoid; }
@@ -66,7 +66,6 @@ h3 { margin-bottom: 1.5mm; font-size: 9.5pt; break-after: avoid; bookmark-level:
   color: #4f6679;
 }
 .narrow-column { width: 14mm; }
-.rate-column { width: 16mm; }
 .medium-column { width: 19mm; }
 .wide-column { width: 24mm; }
 .group { break-after: avoid; }
@@ -77,7 +76,6 @@ h3 { margin-bottom: 1.5mm; font-size: 9.5pt; break-after: avoid; bookmark-level:
 .total td { font-size: 14pt; color: #1c7e46; }
 
 .continuation { break-before: avoid; }
-.location { color: #4f6679; }
 .notes td { padding-top: 0; border-top: none; white-space: pre-line; color: #4f6679; }
 .photos td { padding: 0 0 2mm; border-top: none; }
 .gallery td { padding-top: 2.5mm; border-top: 0.25mm solid #dfe3e9; }

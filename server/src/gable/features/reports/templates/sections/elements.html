@@ -36,6 +36,6 @@
   </tr>
   {% endif %}
   {% endfor %}
-  {{ macros.render_photo_rows(section.photos, column_count=5, names_finding=true) }}
+  {{ macros.render_photo_rows(section.photos, column_count=5, names_parent=true) }}
   {% endfor %}
 </table>

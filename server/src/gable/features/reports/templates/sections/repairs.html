@@ -7,7 +7,7 @@
       <th>Work</th>
       <th class="wide-column">Recorded</th>
       <th class="narrow-column number">Quantity</th>
-      <th class="rate-column number">Rate</th>
+      <th class="medium-column number">Rate</th>
       <th class="medium-column number">Total</th>
     </tr>
   </thead>
@@ -22,16 +22,15 @@
   {% endif %}
   <tr>
     <td>{{ line.code }}</td>
-    <td>
-      <b>{{ line.description }}</b>
-      <p class="location">{{ line.location or record_labels.get(line.parent_id, "") }}</p>
-    </td>
+    <td><b>{{ line.description }}</b></td>
     <td>{{ macros.render_attribution(line) }}</td>
     <td class="number">{{ line.quantity }} {{ line.unit | format_unit }}</td>
     <td class="number">{{ line.unit_rate_pence | format_pence }}</td>
     <td class="number">{{ line.line_total_pence | format_pence }}</td>
   </tr>
-  {{ macros.render_notes_row(line.notes, column_count=5, indent=true) }}
+  {% set location = line.location or record_labels.get(line.parent_id) %}
+  {% set notes = [location, line.notes] | select | join(" · ") %}
+  {{ macros.render_notes_row(notes, column_count=5, indent=true) }}
   {% endfor %}
   {% endfor %}
   <tr class="total">
