@@ -30,6 +30,7 @@ function RailLink({ label, icon, count, isActive, onPress }: NavigationItem): Re
     <Pressable
       role="link"
       aria-current={isActive ? 'page' : undefined}
+      hasHoverState={!isActive}
       onPress={onPress}
       style={[styles.link, isActive && styles.activeLink]}
     >

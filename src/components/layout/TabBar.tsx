@@ -22,6 +22,7 @@ export function TabBar({ items }: { items: NavigationItem[] }): ReactElement {
               key={label}
               role="tab"
               aria-selected={isActive}
+              hasHoverState={!isActive}
               onPress={onPress}
               style={[styles.tab, isActive && styles.activeTab]}
             >

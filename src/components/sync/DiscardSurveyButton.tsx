@@ -41,7 +41,7 @@ export function DiscardSurveyButton({
         <ConfirmDialog
           title={`Discard ${splitAddress(survey.property.address).addressLine}?`}
           message="Your unsent work on this survey will be deleted for good. To keep it, ask your administrator to assign the survey back to you."
-          confirmLabel="Discard"
+          confirmLabel="Discard my work"
           tone="error"
           isBusy={discard.isPending}
           error={discard.error}

@@ -19,7 +19,7 @@ export interface PressableProps extends Omit<
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
-  /** Set to false inside a parent that shows the hover state. */
+  /** Set to false on the active destination, or inside a parent that shows the hover state. */
   hasHoverState?: boolean;
 }
 
@@ -57,14 +57,14 @@ export function Pressable({
       {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
       role={role}
       onPress={() => onPress?.()}
-      onHoverIn={() => setIsHovered(hasHoverState)}
+      onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={[styles.focusRing, style]}
     >
       {({ pressed }) => (
         <>
           {children}
-          {(pressed || isHovered) && !pressableProps.disabled && (
+          {(pressed || (isHovered && hasHoverState)) && !pressableProps.disabled && (
             <View
               style={[
                 StyleSheet.absoluteFill,

@@ -30,7 +30,7 @@ function CompletionReview({ survey, referenceData, isReadOnly }: LoadedSurvey): 
       trailing={null}
       footer={!isReadOnly && mainAction}
     >
-      <ScrollBody>
+      <ScrollBody tabIndex={0}>
         {firstIssue && (
           <BlockingIssues surveyId={survey.id} issues={issues} referenceData={referenceData} />
         )}

@@ -38,7 +38,7 @@ export function CompleteButton({ survey }: { survey: SurveyDetail }): ReactEleme
       {isConfirming && (
         <ConfirmDialog
           title={`Complete ${splitAddress(survey.property.address).addressLine}?`}
-          message="It goes to your administrator for review. You cannot change it unless they return it."
+          message="It goes to your administrator for review. You can edit it again only if they return it to you."
           confirmLabel="Complete"
           tone="success"
           isBusy={completion.isPending}

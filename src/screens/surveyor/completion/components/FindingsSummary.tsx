@@ -6,6 +6,7 @@ import { GradeBadge, SeverityBadge, UrgencyBadge } from '@/components/ui/DomainB
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { isElementAssessed } from '@/domain/completion';
+import { describeRoom } from '@/domain/findingSummaries';
 import { formatCount } from '@/domain/formatting';
 import { getElementLabel, getHazardLabel, GRADES, HAZARD_LIKELIHOOD_LABELS } from '@/domain/labels';
 
@@ -59,6 +60,7 @@ export function FindingsSummary({
           <ListRow
             key={room.id}
             title={room.room}
+            subtitle={describeRoom(survey, room)}
 
             trailing={<SeverityBadge severity={room.severity} />}
           />

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Badge } from '@/components/ui/Badge';
@@ -48,18 +48,21 @@ export const SurveyCard = memo(function SurveyCard({
         </Notice>
       )}
       {conflictNotice !== null && <Notice tone="warning">{conflictNotice}</Notice>}
-      <Row>
-        <Row flex={1} wrap>
-          {isVisible ? <StatusBadge status={status} /> : <Badge label="Reassigned or cancelled" />}
-          {dueDate !== null && getReadOnlyReason(survey) === null && (
-            <DueDateBadge dueDate={dueDate} />
-          )}
-          {noAccessCount > 0 && <Badge label={`No access × ${noAccessCount}`} icon="door-closed" />}
-        </Row>
-        <SyncBadge syncState={survey.syncState} />
+      <Row wrap>
+        {isVisible ? <StatusBadge status={status} /> : <Badge label="Reassigned or cancelled" />}
+        {dueDate !== null && getReadOnlyReason(survey) === null && (
+          <DueDateBadge dueDate={dueDate} />
+        )}
+        {noAccessCount > 0 && <Badge label={`No access × ${noAccessCount}`} icon="door-closed" />}
+        <View style={styles.syncBadge}>
+          <SyncBadge syncState={survey.syncState} />
+        </View>
       </Row>
     </Pressable>
   );
 });
 
-const styles = StyleSheet.create({ card: { ...cardSurface, gap: space.sm, padding: space.lg } });
+const styles = StyleSheet.create({
+  card: { ...cardSurface, gap: space.sm, padding: space.lg },
+  syncBadge: { marginLeft: 'auto' },
+});

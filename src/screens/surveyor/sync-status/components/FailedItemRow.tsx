@@ -53,7 +53,7 @@ export function FailedItemRow({ item }: { item: PendingItem }): ReactElement {
         <ConfirmDialog
           title={`Discard “${item.label}”?`}
           message={`This unsent change to ${splitAddress(item.address).addressLine} will be deleted for good. Anything that was sent earlier stays.`}
-          confirmLabel="Discard"
+          confirmLabel="Discard change"
           tone="error"
           isBusy={discard.isPending}
           error={discard.error}
