@@ -7,6 +7,7 @@ const POLL_INTERVAL_MS = 50;
 
 export interface ServerProcess {
   url: string;
+  processId: number;
   stop(): Promise<void>;
 }
 
@@ -34,11 +35,14 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Starts the server's dev entry on an empty, temporary database. */
-export async function startServerProcess(): Promise<ServerProcess> {
+/** By default, starts the server's dev entry on an empty, temporary database. */
+export async function startServerProcess(
+  moduleCommand = 'dev --temporary --no-demo-data',
+  timeoutMs?: number,
+): Promise<ServerProcess> {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const command = `-C server run python -m dev --temporary --no-demo-data --port ${port}`;
+  const command = `-C server run python -m ${moduleCommand} --port ${port}`;
   const child = spawn('poetry', command.split(' '), { stdio: ['ignore', 'ignore', 'pipe'] });
   const exit = once(child, 'exit');
   let errorOutput = '';
@@ -49,9 +53,10 @@ export async function startServerProcess(): Promise<ServerProcess> {
       throw new Error(`The server exited with code ${child.exitCode}: ${errorOutput}`);
     }
     return fetch(`${url}/health`).catch(() => false);
-  });
+  }, timeoutMs);
   return {
     url,
+    processId: child.pid!,
     async stop() {
       child.kill();
       await exit;

@@ -25,7 +25,13 @@ async def priced_surveys(builder, surveyor_client):
     for index, fields in enumerate(variants):
         survey = await builder.create_survey(type="repairs")
         ops = [
-            build_record_op(survey, "repair_line", rateItemId=str(rate_item.id), quantity=f"{2**index}.5{digit}", priority=priority)
+            build_record_op(
+                survey,
+                "repair_line",
+                rateItemId=str(rate_item.id),
+                quantity=f"{2**index}.5{digit}",
+                priority=priority,
+            )
             for digit, priority in enumerate(RepairPriority)
         ]
         await push_ops(surveyor_client, *ops)
@@ -60,4 +66,6 @@ async def test_repairs_export_sums_to_each_priority_total(admin_client):
         for priority in RepairPriority
     }
 
-    assert exported_totals == {row["priority"]: row["totalPence"] for row in repair_value["priorities"]}
+    assert exported_totals == {
+        row["priority"]: row["totalPence"] for row in repair_value["priorities"]
+    }
