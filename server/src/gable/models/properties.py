@@ -1,7 +1,7 @@
 import re
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Computed, Index, UniqueConstraint, and_, false, true
+from sqlalchemy import ColumnElement, Computed, Index, UniqueConstraint, and_, false, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gable.models.base import Base, InsertTime, NaturallyOrderedText, OrganisationId, PrimaryKey
@@ -13,6 +13,8 @@ class Property(Base):
     __table_args__ = (
         UniqueConstraint("org_id", "reference_key"),
         Index(None, "org_id", "reference"),
+        Index(None, "org_id", "address"),
+        Index("ix_properties_deleted", "id", postgresql_where=text("deleted")),
         Index(
             None,
             "search_text",

@@ -126,6 +126,16 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_properties_deleted",
+        "properties",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("deleted"),
+    )
+    op.create_index(
+        op.f("ix_properties_org_id_address"), "properties", ["org_id", "address"], unique=False
+    )
+    op.create_index(
         op.f("ix_properties_org_id_reference"), "properties", ["org_id", "reference"], unique=False
     )
     op.create_index(
@@ -823,6 +833,10 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_properties_org_id_reference"), table_name="properties")
+    op.drop_index(op.f("ix_properties_org_id_address"), table_name="properties")
+    op.drop_index(
+        "ix_properties_deleted", table_name="properties", postgresql_where=sa.text("deleted")
+    )
     op.drop_table("properties")
     op.drop_table("condition_counts")
     op.drop_table("unknown_address_code_counts")
