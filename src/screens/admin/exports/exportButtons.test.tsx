@@ -8,8 +8,9 @@ import { ExportCsvButton } from './ExportCsvButton';
 import { ExportReportButton } from './ExportReportButton';
 
 async function renderButton(button: ReactElement) {
+  const ButtonScreen = () => button;
   const { dependencies } = await renderAdminScreen({
-    routes: [{ name: 'SurveyList', component: () => button }],
+    routes: [{ name: 'SurveyList', component: ButtonScreen }],
   });
   return dependencies.fileExporter;
 }
