@@ -6,7 +6,7 @@ import type { FileExporter } from '@/core/device/sharedAdapters';
 import { fetchFile } from '@/core/transport/fetchFile';
 
 // In points. expo-print defaults to US Letter, and iOS ignores the stylesheet's page margins.
-const A4_PAGE = { width: 595, height: 842, margins: { top: 48, right: 42, bottom: 48, left: 42 } };
+const A4_PAGE = { width: 595, height: 842, margins: { top: 45, right: 42, bottom: 51, left: 42 } };
 
 /** `fileName` can contain a property reference, and so a path separator. */
 function getCacheFile(fileName: string): File {
