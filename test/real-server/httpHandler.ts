@@ -6,7 +6,7 @@ function buildBody({ json, upload }: TestRequest): string | FormData | undefined
   }
   const form = new FormData();
   Object.entries(upload.fields).forEach(([name, value]) => form.set(name, value));
-  form.set('file', new Blob([upload.bytes]), 'photo.jpg');
+  form.set('file', new Blob([new Uint8Array(upload.bytes)]), 'photo.jpg');
   return form;
 }
 
