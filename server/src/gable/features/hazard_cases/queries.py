@@ -19,6 +19,7 @@ from gable.features.hazard_cases.summaries import (
 )
 from gable.models.hazard_cases import HazardCase, HazardCaseKind
 from gable.models.properties import Property, match_property_search
+from gable.models.surveys import Survey
 from gable.schemas.pagination import Page
 
 SEVERE_DAMP_PREVIEW_COUNT = 4
@@ -27,21 +28,23 @@ SEVERE_DAMP_PREVIEW_COUNT = 4
 def build_case_conditions(
     *, org_id: UUID, case_filter: HazardCaseFilter
 ) -> list[ColumnElement[bool]]:
-    """Build the conditions on CASES_WITH_PROPERTIES."""
+    """Build the conditions on HazardCase. They require no join."""
     conditions = [
         HazardCase.org_id == org_id,
         HazardCase.closed_at.is_not(None) if case_filter.closed else HazardCase.closed_at.is_(None),
-        match_property_search(case_filter.search),
     ]
+    if case_filter.search:
+        survey_ids = (
+            select(Survey.id).join(Property).where(match_property_search(case_filter.search))
+        )
+        conditions.append(HazardCase.survey_id.in_(survey_ids))
     if case_filter.kind:
         conditions.append(HazardCase.kind == case_filter.kind)
     return conditions
 
 
 async def count_cases(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
-    result = await session.execute(
-        select(func.count()).select_from(CASES_WITH_PROPERTIES).where(*conditions)
-    )
+    result = await session.execute(select(func.count()).select_from(HazardCase).where(*conditions))
     return result.scalar_one()
 
 
