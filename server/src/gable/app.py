@@ -11,7 +11,7 @@ from gable.features.auth.code_mail import CodeMailer
 from gable.features.events.broker import UpdateBroker
 from gable.features.events.listener import listen_for_updates
 from gable.features.events.router import message_documentation
-from gable.jobs import create_scheduler
+from gable.jobs import create_scheduler, run_scheduler
 from gable.mail.message import MailSender
 from gable.mail.smtp import create_smtp_sender
 from gable.web.body_limit import TooLargeResponseMiddleware
@@ -29,10 +29,11 @@ def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        scheduler.start()
-        async with listen_for_updates(settings.database_url, update_broker):
+        async with (
+            run_scheduler(scheduler),
+            listen_for_updates(settings.database_url, update_broker),
+        ):
             yield
-        scheduler.shutdown()
         await engine.dispose()
 
     app = FastAPI(
