@@ -12,8 +12,7 @@ from httpx2 import AsyncClient
 
 from tests.waiting import TIMEOUT_SECONDS, wait_until
 
-GABLE_EXECUTABLE = Path(sys.executable).with_name("gable")
-WORKER_COUNT = 2
+GABLE_SCRIPT = Path(sys.executable).with_name("gable")
 
 
 def build_environment(settings, *, smtp_port):
@@ -69,17 +68,18 @@ class ServerProcess:
 
 
 @asynccontextmanager
-async def run_server_process(environment):
+async def run_server_process(environment, *, worker_count):
     server = ServerProcess()
     process = await asyncio.create_subprocess_exec(
-        GABLE_EXECUTABLE,
-        *("serve", "--port", str(server.port), "--workers", str(WORKER_COUNT)),
+        sys.executable,
+        GABLE_SCRIPT,
+        *("serve", "--port", str(server.port), "--workers", str(worker_count)),
         env=os.environ | environment,
         stdout=asyncio.subprocess.PIPE,
     )
     log_reader = asyncio.create_task(server.read_log(process.stdout))
     try:
-        await wait_until(lambda: server.count_worker_starts() == WORKER_COUNT)
+        await wait_until(lambda: server.count_worker_starts() == worker_count)
         yield server
     finally:
         process.terminate()

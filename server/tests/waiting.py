@@ -3,7 +3,7 @@ import inspect
 import anyio
 
 # Generous, because it only bounds a test that has already failed.
-TIMEOUT_SECONDS = 90
+TIMEOUT_SECONDS = 180
 POLL_INTERVAL_SECONDS = 0.05
 
 

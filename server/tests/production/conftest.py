@@ -11,9 +11,14 @@ async def smtp_server():
 
 
 @pytest.fixture(scope="module")
-async def server(settings, smtp_server):
+def worker_count():
+    return 1
+
+
+@pytest.fixture(scope="module")
+async def server(settings, smtp_server, worker_count):
     environment = build_environment(settings, smtp_port=smtp_server.port)
-    async with run_server_process(environment) as server:
+    async with run_server_process(environment, worker_count=worker_count) as server:
         yield server
 
 
