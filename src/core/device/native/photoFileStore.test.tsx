@@ -1,16 +1,29 @@
 import { File, Paths, UploadType } from 'expo-file-system';
 
+import { compressImage } from '@/core/device/imageCompression';
+
 import { createPhotoFileStore } from './photoFileStore';
 
-jest.mock('@/core/device/imageCompression', () => ({ compressImage: async (uri) => uri }));
+jest.mock('@/core/device/imageCompression', () => ({ compressImage: jest.fn() }));
 
-async function savePhoto() {
-  const store = createPhotoFileStore('user-1');
-  const capturedFile = new File(Paths.cache, 'capture.jpg');
-  capturedFile.write('JPEG bytes');
-  const localUri = await store.saveImage({ uri: capturedFile.uri, width: 4, height: 3 }, 'photo-1');
-  return { store, localUri };
+function createSourceImage(directory, fileName) {
+  const file = new File(directory, fileName);
+  file.write('JPEG bytes');
+  return { uri: file.uri, width: 4, height: 3 };
 }
+
+async function savePhoto(image = createSourceImage(Paths.cache, 'capture.jpg')) {
+  const store = createPhotoFileStore('user-1');
+  return { store, image, localUri: await store.saveImage(image, 'photo-1') };
+}
+
+beforeEach(() => {
+  jest.mocked(compressImage).mockImplementation(async (sourceUri) => {
+    const outputFile = new File(Paths.cache, 'compressed.jpg');
+    await new File(sourceUri).copy(outputFile);
+    return outputFile.uri;
+  });
+});
 
 it('moves a photo to the document directory under a relative localUri', async () => {
   const { store, localUri } = await savePhoto();
@@ -55,4 +68,26 @@ it('uploads as an abortable multipart request', async () => {
     url,
     { uploadType: UploadType.MULTIPART, fieldName: 'file', parameters: fields, signal },
   ]);
+});
+
+it('can save the same source image again', async () => {
+  const { store, image } = await savePhoto();
+
+  expect(await store.saveImage(image, 'photo-2')).toBe('photo-2.jpg');
+});
+
+it('deletes a cached source image when the next one is saved', async () => {
+  const { store, image } = await savePhoto();
+
+  await store.saveImage(createSourceImage(Paths.cache, 'next.jpg'), 'photo-2');
+
+  expect(new File(image.uri).exists).toBe(false);
+});
+
+it('keeps a source image that is outside the cache', async () => {
+  const { store, image } = await savePhoto(createSourceImage(Paths.document, 'original.jpg'));
+
+  await store.saveImage(createSourceImage(Paths.cache, 'next.jpg'), 'photo-2');
+
+  expect(new File(image.uri).exists).toBe(true);
 });
