@@ -15,4 +15,4 @@ export EXPO_OFFLINE=1
 
 exec concurrently --raw --kill-others \
   'poetry -C server run python -m dev' \
-  "expo start dev --port $APP_PORT $*"
+  "expo start dev --dev-client --port $APP_PORT $*"
