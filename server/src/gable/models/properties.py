@@ -49,12 +49,13 @@ class Property(Base):
 def match_property_search(search: str) -> ColumnElement[bool]:
     """Match properties whose reference, address or postcode contains every word of `search`."""
     words = re.sub("['’]", "", search).replace(",", " ").lower().split()
-    conditions = []
-    for word in words:
-        # "2 alder" must not match 12 Alder Close, or every reference that contains a 2.
-        # The last word can be incomplete while the user types.
-        if word != words[-1] and re.fullmatch("[0-9]{1,3}", word):
-            conditions.append(Property.search_text.regexp_match(rf"\m{word}[a-z]?\M"))
-        else:
-            conditions.append(Property.search_text.contains(word, autoescape=True))
-    return and_(true(), *conditions)
+    # "2 alder" must not match 12 Alder Close, or every reference that contains a 2.
+    # The last word can be incomplete while the user types.
+    numbers = [word for word in words[:-1] if re.fullmatch("[0-9]{1,3}", word)]
+    substrings = [f" {word}" if word in numbers else word for word in words]
+    return and_(
+        true(),
+        *(Property.search_text.contains(substring, autoescape=True) for substring in substrings),
+        # A regular expression is far slower than LIKE, so it runs last.
+        *(Property.search_text.regexp_match(rf" {number}[a-z]?\M") for number in numbers),
+    )

@@ -13,7 +13,7 @@ from gable.spreadsheets.sheets import Cell
 MAX_LINE_NUMBER = 1_048_576
 
 
-def read_body_rows(header: Header, mapping: ColumnMapping, *, max_row_count: int) -> list[Row]:
+def read_body_rows(header: Header, mapping: ColumnMapping, *, max_row_count: int) -> Iterator[Row]:
     cell_counts = (len(cells) for _, cells in iterate_body(header, max_row_count))
     usual_cell_count = min(multimode(cell_counts), default=0)
     column_indexes = {
@@ -22,14 +22,13 @@ def read_body_rows(header: Header, mapping: ColumnMapping, *, max_row_count: int
     }
     header_values = map_cells(header.cells, column_indexes)
 
-    rows = []
     for line_number, cells in iterate_body(header, max_row_count):
+        cells.extend([""] * (len(header.column_names) - len(cells)))
         values = map_cells(cells, column_indexes)
         # A paginated export repeats its header.
         if values != header_values:
             alignment_error = describe_misalignment(cells, header, usual_cell_count)
-            rows.append(Row(line_number, values, alignment_error))
-    return rows
+            yield Row(line_number, values, alignment_error)
 
 
 def iterate_body(header: Header, max_row_count: int) -> Iterator[tuple[int, list[Cell]]]:
@@ -46,14 +45,16 @@ def iterate_body(header: Header, max_row_count: int) -> Iterator[tuple[int, list
 
 
 def has_content(cells: Iterable[Cell]) -> bool:
-    return any(str(cell).strip() for cell in cells)
+    return any(map(str.strip, map(str, cells)))
 
 
 def map_cells(cells: Sequence[Cell], column_indexes: dict[str, list[int]]) -> dict[str, Cell]:
     values: dict[str, Cell] = {}
     for field_name, indexes in column_indexes.items():
-        parts = [cells[index] for index in indexes if index < len(cells)]
-        value = parts[0] if len(parts) == 1 else ", ".join(map(str, parts))
+        if len(indexes) == 1:
+            value = cells[indexes[0]]
+        else:
+            value = ", ".join([str(cells[index]) for index in indexes])
         values[field_name] = clean_text(value) if isinstance(value, str) else value
     return values
 

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import islice
 
 from gable.core.errors import InvalidInputError
@@ -78,6 +79,7 @@ def build_column_names(titles: Sequence[str]) -> list[str]:
     return names
 
 
+@lru_cache(maxsize=1024)
 def normalize_title(title: str) -> str:
     return re.sub(r"[\W_]", "", title.casefold())
 

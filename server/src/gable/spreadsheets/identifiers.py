@@ -9,7 +9,7 @@ MAX_IDENTIFIER_LENGTH = 50
 # "12E3" is a plausible code, so a match needs a decimal separator or a plus sign.
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+E[+-]?|E\+)[0-9]+", re.IGNORECASE)
 # Other systems export ="001901" or '001901 to stop Excel dropping the zeros.
-FORCED_TEXT_PATTERN = re.compile(r"""^="(.*)"$|^'([^']*)$""")
+FORCED_TEXT_PATTERN = re.compile(r"""="(.*)"|'([^']*)""")
 
 
 def build_identifier_key(identifier: str) -> str:
@@ -18,8 +18,8 @@ def build_identifier_key(identifier: str) -> str:
 
 
 def parse_identifier(cell: Cell, *, label: str) -> str:
-    if isinstance(cell, str):
-        cell = FORCED_TEXT_PATTERN.sub(r"\1\2", cell).strip()
+    if isinstance(cell, str) and (match := FORCED_TEXT_PATTERN.fullmatch(cell)):
+        cell = match.expand(r"\1\2").strip()
     identifier = parse_text(cell, label=label, max_length=MAX_IDENTIFIER_LENGTH, is_required=True)
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(identifier):
         raise RowError(

@@ -1,6 +1,6 @@
 """The steps that every import shares: read, find the header, map columns, validate rows."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from decimal import Decimal
 from typing import TypeVar
 
@@ -20,7 +20,7 @@ ItemT = TypeVar("ItemT")
 
 def read_rows(
     source: ImportSource, fields: Sequence[ImportField], *, max_row_count: int = MAX_ROW_COUNT
-) -> tuple[ImportReport, list[Row]]:
+) -> tuple[ImportReport, Iterable[Row]]:
     sheets = read_candidate_sheets(source.content, sheet_name=source.sheet_name)
     header = find_header(sheets, fields)
     if header is None:
@@ -34,15 +34,12 @@ def read_rows(
             return report, []
         raise build_mapping_error(report.mapping_error)
 
-    rows = read_body_rows(header, report.column_mapping, max_row_count=max_row_count)
-    if not rows:
-        report.notices.append("There are no rows below the header.")
-    return report, rows
+    return report, read_body_rows(header, report.column_mapping, max_row_count=max_row_count)
 
 
 def validate_rows(
     report: ImportReport,
-    rows: Sequence[Row],
+    rows: Iterable[Row],
     *,
     identifier_field: ImportField,
     parse_row: Callable[[Row, str, list[str]], ItemT],
@@ -54,26 +51,32 @@ def validate_rows(
     label = identifier_field.label
     items = []
     line_numbers_by_key: dict[str, int] = {}
+    has_numeric_identifier = False
     for row in rows:
-        identifier = shorten_text(str(row.cells[identifier_field.name]))
+        cell = row.cells[identifier_field.name]
+        has_numeric_identifier |= isinstance(cell, Decimal)
         warnings: list[str] = []
         try:
             if row.alignment_error:
                 raise RowError(row.alignment_error)
-            identifier = parse_identifier(row.cells[identifier_field.name], label=label)
+            identifier = parse_identifier(cell, label=label)
             key = build_identifier_key(identifier)
             if key in line_numbers_by_key:
                 raise RowError(f"This {label} is already on line {line_numbers_by_key[key]:,}.")
             items.append(parse_row(row, identifier, warnings))
         except RowError as error:
-            report.rejected_rows.append(RowMessage(row.line_number, identifier, str(error)))
+            report.rejected_rows.append(
+                RowMessage(row.line_number, shorten_text(str(cell)), str(error))
+            )
         else:
             line_numbers_by_key[key] = row.line_number
             report.warnings.extend(
                 RowMessage(row.line_number, identifier, text) for text in warnings
             )
 
-    if any(isinstance(row.cells[identifier_field.name], Decimal) for row in rows):
+    if not (items or report.rejected_rows or report.mapping_error):
+        report.notices.append("There are no rows below the header.")
+    if has_numeric_identifier:
         report.notices.append(
             f"Some {label}s are stored as numbers, which have no leading zeros. "
             "If yours need them, format the column as text or save the sheet as CSV."

@@ -16,7 +16,7 @@ class RowError(Exception):
     """Rejects one row."""
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Row:
     line_number: int
     # The value of each field, by field name. An unmapped field is "".
@@ -26,7 +26,9 @@ class Row:
 
 
 def clean_text(text: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", ZERO_WIDTH_PATTERN.sub("", text)).split())
+    if not text.isascii():
+        text = unicodedata.normalize("NFC", ZERO_WIDTH_PATTERN.sub("", text))
+    return " ".join(text.split())
 
 
 def shorten_text(text: str) -> str:
@@ -38,7 +40,7 @@ def quote_cell(cell: Cell) -> str:
 
 
 def parse_text(cell: Cell, *, label: str, max_length: int, is_required: bool = False) -> str:
-    if not isinstance(cell, str | Decimal):
+    if not isinstance(cell, (str, Decimal)):
         raise RowError(
             f"The spreadsheet has turned the {label} into a date. "
             "Format the column as text and enter it again."
@@ -46,7 +48,7 @@ def parse_text(cell: Cell, *, label: str, max_length: int, is_required: bool = F
     text = str(cell)
     if is_required and not text:
         raise RowError(f"The {label} is missing.")
-    if SPREADSHEET_ERROR_PATTERN.fullmatch(text):
+    if "#" in text and SPREADSHEET_ERROR_PATTERN.fullmatch(text):
         raise RowError(f"The {label} is the spreadsheet error {quote_cell(text)}.")
     if len(text) > max_length:
         raise RowError(f"The {label} is longer than {max_length:,} characters.")

@@ -100,7 +100,7 @@ def read_worksheet_rows(worksheet: CalamineSheet) -> Iterator[list[Cell]]:
 
 
 def convert_worksheet_cell(value: object) -> Cell:
-    if isinstance(value, str | date | time | timedelta):
+    if isinstance(value, (str, date, time, timedelta)):
         return value
     if isinstance(value, float) and math.isfinite(value):
         # Excel shows 15 significant digits. The remaining ones are binary rounding error.

@@ -2,7 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { ScrollToTopContext } from '@/components/layout/AdminPage';
 import type { Column } from '@/components/table/columns';
-import { DataTable } from '@/components/table/DataTable';
+import { Pagination } from '@/components/table/Pagination';
+import { Table } from '@/components/table/Table';
+import { Card } from '@/components/ui/Card';
 import type { SectionHeadingProps } from '@/components/ui/SectionHeading';
 
 interface ReportTableProps<Item> {
@@ -15,6 +17,7 @@ interface ReportTableProps<Item> {
 
 /** Pages through rows of an import report, which arrives whole. */
 export function ReportTable<Item>({
+  heading,
   items,
   pageSize = 50,
   ...tableProps
@@ -25,15 +28,23 @@ export function ReportTable<Item>({
   }
 
   return (
-    // The table is not at the top of the page, so paging must not scroll there.
-    <ScrollToTopContext value={null}>
-      <DataTable
+    <Card isFlush {...heading}>
+      <Table
         {...tableProps}
-        label={tableProps.heading.title}
+        label={heading.title}
         items={items.slice((page - 1) * pageSize, page * pageSize)}
-        totalCount={items.length}
-        paging={{ page, pageSize, onPageChange: setPage }}
       />
-    </ScrollToTopContext>
+      {(items.length > pageSize || page > 1) && (
+        // The table is not at the top of the page, so paging must not scroll there.
+        <ScrollToTopContext value={null}>
+          <Pagination
+            page={page}
+            pageSize={pageSize}
+            totalCount={items.length}
+            onPageChange={setPage}
+          />
+        </ScrollToTopContext>
+      )}
+    </Card>
   );
 }

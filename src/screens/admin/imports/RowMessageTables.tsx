@@ -24,12 +24,12 @@ export function RowMessageTables({
   isImported = false,
 }: RowMessageTablesProps): ReactElement {
   const { rejectedRows, warnings } = report;
-  const linePrefix = useBreakpoints().isPhone ? 'Line ' : '';
+  const { isPhone } = useBreakpoints();
   const identifierLabel = format.fields[0].label;
   const columns: Column<RowMessage>[] = [
-    { title: 'Line', width: 80, renderCell: (row) => linePrefix + formatInteger(row.lineNumber) },
+    { title: 'Line', width: 80, renderCell: (row) => formatInteger(row.lineNumber) },
     { title: identifierLabel, renderCell: (row) => row.identifier },
-    { title: 'Problem', flex: 4, renderCell: (row) => row.message },
+    { title: 'Problem', flex: 4, isPrimary: isPhone, renderCell: (row) => row.message },
   ];
   const tableProps = {
     columns,

@@ -9,9 +9,11 @@ import { useListParams } from '@/components/table/useListParams';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { Row } from '@/components/ui/Stack';
 import { EmptyView, NoMatchView } from '@/components/ui/StateViews';
 import { formatCount } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import type { AdminStackParams } from '@/screens/routes';
 
 import { ExportCsvButton } from '../exports/ExportCsvButton';
@@ -27,6 +29,7 @@ export function PropertyListScreen({
   navigation,
 }: NativeStackScreenProps<AdminStackParams, 'PropertyList'>): ReactElement {
   const client = useApiClient();
+  const { isPhone } = useBreakpoints();
   const list = useListParams(querySchema);
   const [isAdding, setIsAdding] = useState(false);
   const query = useQuery({
@@ -39,6 +42,12 @@ export function PropertyListScreen({
     navigation.navigate('PropertyImport');
   }
 
+  const fileActions = (
+    <Row wrap>
+      <ExportCsvButton list="properties" filter={list.filters} />
+      <Button label="Import CSV" icon="upload" variant="outlined" onPress={openImport} />
+    </Row>
+  );
   const emptyView = list.hasFilters ? (
     <NoMatchView searchText={list.search.value} onClear={list.clearFilters} />
   ) : (
@@ -56,12 +65,12 @@ export function PropertyListScreen({
       subtitle={unfilteredPage && formatCount(unfilteredPage.totalCount, 'home')}
       actions={
         <>
-          <ExportCsvButton list="properties" filter={list.filters} />
-          <Button label="Import CSV" icon="upload" variant="outlined" onPress={openImport} />
+          {!isPhone && fileActions}
           <Button label="Add property" icon="plus" onPress={() => setIsAdding(true)} />
         </>
       }
     >
+      {isPhone && fileActions}
       <PropertyFilters list={list} />
       <QueryView query={query} skeleton={<RowsSkeleton />}>
         {(page) => (

@@ -20,6 +20,7 @@ PROPERTY_TYPE_WORDS = (
     (PropertyType.OTHER, {"other", "garage", "block", "communal"}),
     (PropertyType.HOUSE, {"terrace", "terraced", "semi", "detached"}),
 )
+WORD_PATTERN = re.compile("[a-z]+")
 HOUSE_NUMBER_PATTERN = re.compile(r"[0-9]+[A-Za-z]?(-[0-9]+[A-Za-z]?)?")
 # A number format can show 1964 as 1,964 or 1964.00.
 INTEGER_PATTERN = re.compile(r"([0-9]{1,4}|[1-9],[0-9]{3})([.,]00?)?")
@@ -99,7 +100,7 @@ def parse_postcode(cell: Cell, warnings: list[str]) -> str:
 def parse_property_type(cell: Cell, warnings: list[str]) -> PropertyType | None:
     if cell == "":
         return None
-    words = set(re.findall("[a-z]+", str(cell).lower()))
+    words = set(WORD_PATTERN.findall(str(cell).lower()))
     for property_type, type_words in PROPERTY_TYPE_WORDS:
         if words & type_words:
             return property_type

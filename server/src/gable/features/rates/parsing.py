@@ -48,6 +48,7 @@ def parse_rates(
     source: ImportSource, adjustment_percent: Fraction = Fraction(0)
 ) -> tuple[ImportReport, list[ParsedRate]]:
     report, rows = read_rows(source, RATE_FIELDS, max_row_count=MAX_RATE_COUNT)
+    rows = list(rows)
     number_format = detect_number_format(
         (row.cells["rate"] for row in rows), delimiter=report.delimiter
     )

@@ -43,6 +43,7 @@ export function DeletePropertiesDialog({
     staleTime: 'static',
     gcTime: 0,
   });
+  const propertyCount = preview.data?.propertyCount ?? 0;
   const deletion = useMutation({
     ...deletePropertiesMutation(),
     onSuccess({ deletedCount }) {
@@ -55,7 +56,9 @@ export function DeletePropertiesDialog({
     <ConfirmDialog
       title={`Delete ${name}?`}
       message="A deleted property leaves your lists and figures. It keeps its reference and history, and you can restore it from the Deleted filter."
-      confirmLabel="Delete"
+      confirmLabel={
+        propertyCount > 1 ? `Delete ${formatInteger(propertyCount)} properties` : 'Delete property'
+      }
       tone="error"
       disabled={!preview.isSuccess}
       isBusy={deletion.isPending}

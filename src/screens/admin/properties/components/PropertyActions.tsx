@@ -25,7 +25,6 @@ export function PropertyActions({ property }: { property: PropertySummary }): Re
     <>
       <Button
         label="Delete"
-        accessibilityLabel="Delete property"
         variant="outlined"
         tone="error"
         onPress={() => setOpenDialog('delete')}

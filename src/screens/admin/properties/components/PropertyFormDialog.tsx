@@ -87,6 +87,7 @@ export function PropertyFormDialog({ property, onClose }: PropertyFormDialogProp
           control={control}
           name="postcode"
           label="Postcode"
+          placeholder="Optional"
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import type { PickedFile } from '@/core/device/sharedAdapters';
 import { formatCount } from '@/domain/formatting';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { RatePreviewTable } from './RatePreviewTable';
 import { RATE_FORMAT } from '../../imports/importFormat';
@@ -33,11 +34,11 @@ export function RateImportPreview({
   onImported,
 }: RateImportPreviewProps): ReactElement {
   const form = useZodForm(nameSchema, { name: file.name.replace(/\.\w+$/, '') });
+  const { isPhone } = useBreakpoints();
   const adjustment = useAdjustmentField();
   const { preview, submission } = useRateImport({
     file,
     adjustmentPercent: adjustment.appliedPercent,
-    onImported,
   });
   const acceptedCount = preview.query.data?.acceptedCount ?? 0;
   const canSubmit =
@@ -47,7 +48,7 @@ export function RateImportPreview({
     void form.handleSubmit(({ name }) =>
       submission.mutate(
         { name, shouldActivate },
-        { onError: (error) => applyFieldErrors(form, error) },
+        { onSuccess: onImported, onError: (error) => applyFieldErrors(form, error) },
       ),
     )();
   }
@@ -73,7 +74,9 @@ export function RateImportPreview({
           />
           <Button
             label={
-              acceptedCount > 0 ? `Activate ${formatCount(acceptedCount, 'rate')}` : 'Activate'
+              acceptedCount > 0 && !isPhone
+                ? `Activate ${formatCount(acceptedCount, 'rate')}`
+                : 'Activate'
             }
             icon="check"
             tone="success"

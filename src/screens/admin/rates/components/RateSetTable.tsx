@@ -16,10 +16,15 @@ const COLUMNS: Column<RateSetSummary>[] = [
   { title: 'Name', flex: 2, renderCell: (rateSet) => rateSet.name },
   { title: 'Status', renderCell: (rateSet) => <RateSetBadge rateSet={rateSet} /> },
   { title: 'Imported', renderCell: (rateSet) => formatDate(rateSet.importedAt) },
-  { title: 'Activated', renderCell: ({ activatedAt }) => activatedAt && formatDate(activatedAt) },
+  {
+    title: 'Activated',
+    isTableOnly: true,
+    renderCell: ({ activatedAt }) => activatedAt && formatDate(activatedAt),
+  },
   {
     title: 'Rates',
     width: 64,
+    isTableOnly: true,
     align: 'right',
     renderCell: (rateSet) => formatInteger(rateSet.itemCount),
   },

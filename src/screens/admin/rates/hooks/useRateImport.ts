@@ -13,12 +13,6 @@ import {
   useImportPreview,
 } from '../../imports/hooks/useImportPreview';
 
-interface RateImportOptions {
-  file: PickedFile;
-  adjustmentPercent: string;
-  onImported: () => void;
-}
-
 interface Submission {
   name: string;
   shouldActivate: boolean;
@@ -29,11 +23,7 @@ interface RateImport {
   submission: UseMutationResult<string, Error, Submission>;
 }
 
-export function useRateImport({
-  file,
-  adjustmentPercent,
-  onImported,
-}: RateImportOptions): RateImport {
+export function useRateImport(file: PickedFile, adjustmentPercent: string): RateImport {
   const client = useApiClient();
   const { showMessage } = useSnackbar();
   const requestOptions = { client, throwOnError: true, timeout: IMPORT_TIMEOUT_MS } as const;
@@ -68,10 +58,7 @@ export function useRateImport({
 
   const submission = useMutation({
     mutationFn: saveRateSet,
-    onSuccess(message) {
-      showMessage(message);
-      onImported();
-    },
+    onSuccess: (message) => showMessage(message),
   });
 
   return { preview, submission };
