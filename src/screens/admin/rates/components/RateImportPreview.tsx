@@ -36,10 +36,7 @@ export function RateImportPreview({
   const form = useZodForm(nameSchema, { name: file.name.replace(/\.\w+$/, '') });
   const { isPhone } = useBreakpoints();
   const adjustment = useAdjustmentField();
-  const { preview, submission } = useRateImport({
-    file,
-    adjustmentPercent: adjustment.appliedPercent,
-  });
+  const { preview, submission } = useRateImport(file, adjustment.appliedPercent);
   const acceptedCount = preview.query.data?.acceptedCount ?? 0;
   const canSubmit =
     acceptedCount > 0 && adjustment.isApplied && !preview.query.isFetching && !submission.isPending;
