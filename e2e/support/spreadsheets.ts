@@ -1,0 +1,20 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+export async function chooseCsvFile(page: Page, lines: string[]) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: 'Choose file' }).click(),
+  ]);
+  const buffer = Buffer.from(lines.join('\r\n'));
+  await fileChooser.setFiles({ name: 'Upload.csv', mimeType: 'text/csv', buffer });
+}
+
+export async function downloadText(page: Page, buttonName: string) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: buttonName }).click(),
+  ]);
+  return readFile(await download.path(), 'utf8');
+}
