@@ -50,6 +50,10 @@ describe('matchesSearch', () => {
     },
   );
 
+  it('does not match a number inside a longer one', () => {
+    expect(matchesSearch(survey, '48')).toBe(false);
+  });
+
   it('requires every word to match', () => {
     expect(matchesSearch(survey, 'gwyn lane')).toBe(false);
   });

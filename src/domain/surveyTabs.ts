@@ -45,21 +45,24 @@ export function groupSurveysByTab(
   };
 }
 
-function normaliseSearchText(text: string): string {
+function splitWords(text: string): string[] {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.,-]/g, '');
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .split(/[\s.,/()-]+/);
 }
 
-/** Matches words in any order, ignoring case, accents, punctuation and a postcode's space. */
+/** Matches the starts of words in any order, ignoring case, accents and punctuation. */
 export function matchesSearch({ property, type }: LocalSurveySummary, searchText: string): boolean {
-  const { address, postcode, reference } = property;
-  const fields = [address, postcode.replace(' ', ''), reference, SURVEY_TYPE_LABELS[type]];
-  const searchableText = normaliseSearchText(fields.join(' '));
-  return normaliseSearchText(searchText)
-    .split(/\s+/)
-    .every((word) => searchableText.includes(word));
+  const codes = [property.postcode, property.reference];
+  const surveyWords = [
+    ...[property.address, SURVEY_TYPE_LABELS[type], ...codes].flatMap(splitWords),
+    ...codes.map((code) => splitWords(code).join('')),
+  ];
+  return splitWords(searchText).every((prefix) =>
+    surveyWords.some((word) => word.startsWith(prefix)),
+  );
 }
 
 /** The administrator's comment applies until the survey is completed again. */

@@ -1,34 +1,29 @@
-import { isValid, parseISO } from 'date-fns';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+import { lazy, type ReactElement, Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { space } from '@/theme/tokens';
+import { EmptyView } from '@/components/ui/StateViews';
+import { space, tones } from '@/theme/tokens';
 
-import { formatIsoDate } from './dateText';
+import type { MonthCalendarProps } from './MonthCalendar';
 
-const LOCALE = 'en-GB';
+// Keeps react-native-paper-dates and its translations out of the dashboard's first download.
+const MonthCalendar = lazy(async () => ({
+  default: (await import('./MonthCalendar')).MonthCalendar,
+}));
 
-registerTranslation(LOCALE, enGB);
-
-interface CalendarDialogProps {
+interface CalendarDialogProps extends MonthCalendarProps {
   title: string;
-  /** The calendar opens on today unless this is an ISO date. */
-  value: string;
-  onSelect: (isoDate: string) => void;
   onClose: () => void;
 }
 
 export function CalendarDialog({
   title,
-  value,
-  onSelect,
   onClose,
+  ...calendarProps
 }: CalendarDialogProps): ReactElement {
-  const parsedDate = parseISO(value);
-  const isIsoDate = isValid(parsedDate) && formatIsoDate(parsedDate) === value;
   return (
     <Dialog
       title={title}
@@ -37,16 +32,29 @@ export function CalendarDialog({
       actions={<Button label="Cancel" variant="text" onPress={onClose} />}
     >
       <View style={styles.calendar}>
-        <Calendar
-          locale={LOCALE}
-          mode="single"
-          startWeekOnMonday
-          date={isIsoDate ? parsedDate : undefined}
-          onChange={({ date }) => date && onSelect(formatIsoDate(date))}
-        />
+        <ErrorBoundary
+          fallback={
+            <EmptyView
+              icon="calendar-alert"
+              tone="warning"
+              title="The calendar could not be loaded"
+              message="Type the date instead."
+            />
+          }
+        >
+          <Suspense
+            fallback={
+              <ActivityIndicator aria-label="Loading" size="large" color={tones.primary.main} />
+            }
+          >
+            <MonthCalendar {...calendarProps} />
+          </Suspense>
+        </ErrorBoundary>
       </View>
     </Dialog>
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: 420, marginHorizontal: -space.lg } });
+const styles = StyleSheet.create({
+  calendar: { height: 420, justifyContent: 'center', marginHorizontal: -space.lg },
+});

@@ -1,16 +1,12 @@
-import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { palette } from '@/theme/tokens';
 
+import { CalendarDialog } from './CalendarDialog';
 import { formatDateText, parseDateText } from './dateText';
 import type { FieldProps } from './Field';
 import { TextField } from './TextField';
-
-// Keeps react-native-paper-dates and its translations out of the dashboard's first download.
-const CalendarDialog = lazy(async () => ({
-  default: (await import('./CalendarDialog')).CalendarDialog,
-}));
 
 export interface DateFieldProps extends FieldProps {
   value: string | null | undefined;
@@ -65,14 +61,12 @@ export function DateField({
         }
       />
       {isCalendarOpen && (
-        <Suspense>
-          <CalendarDialog
-            title={fieldProps.label}
-            value={value ?? ''}
-            onSelect={selectDate}
-            onClose={() => setIsCalendarOpen(false)}
-          />
-        </Suspense>
+        <CalendarDialog
+          title={fieldProps.label}
+          value={value ?? ''}
+          onSelect={selectDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
       )}
     </>
   );

@@ -55,7 +55,9 @@ export function KeyboardScrollView({
       scrollEventThrottle={16}
       {...scrollProps}
       ref={scrollRef}
-      onFocus={() => {
+      onFocus={(event) => {
+        // A dialog's focus events would otherwise scroll the page behind it.
+        event.stopPropagation();
         containsFocus.current = true;
         revealFocusedInput();
       }}

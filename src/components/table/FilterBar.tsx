@@ -31,7 +31,7 @@ export function FilterBar({ searchLabel, search, children }: FilterBarProps): Re
   }, [draftText]);
 
   return (
-    <Row wrap gap="md" align="flex-end">
+    <Row wrap align="flex-end">
       <SearchField
         label={searchLabel}
         value={draftText ?? search.value}

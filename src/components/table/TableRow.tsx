@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
   divider: { borderBottomWidth: 1, borderBottomColor: palette.divider },
   row: { minHeight: 52 },
   cell: { paddingVertical: space.sm },
-  link: { minHeight: space.xxl, justifyContent: 'center' },
+  link: { minHeight: space.xxl, justifyContent: 'center', outlineOffset: 2 },
   card: { gap: space.xs, padding: space.lg, borderBottomColor: palette.track },
   cardTitle: { flex: 1 },
 });

@@ -85,6 +85,20 @@ describe('Sync status', () => {
     expect(await screen.findByText('Nothing waiting to send')).toBeOnTheScreen();
   });
 
+  it('returns to My surveys after a reassigned survey is discarded from its overview', async () => {
+    const { device, server, surveyId } = await renderWithPendingHazard();
+    server.updateSurvey(surveyId, { surveyorId: randomUUID() });
+    device.setOnline(true);
+    await pressTab(/Surveys/);
+    await pressTab(/^In progress/);
+    await pressButton(/Reassigned or cancelled/);
+
+    await pressButton('Discard survey');
+    await pressButton('Discard my work');
+
+    expect(await screen.findByText('No surveys in progress')).toBeOnTheScreen();
+  });
+
   it('shows a conflict until it is dismissed', async () => {
     const { device, server, surveyId } = await renderWithPendingHazard({ status: 'assigned' });
     server.changeStatus(surveyId, 'returned', 'Recheck roof');

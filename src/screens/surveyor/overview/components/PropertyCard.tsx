@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { SurveyDetail } from '@/api';
 import { Card } from '@/components/ui/Card';
 import { StatusBadge } from '@/components/ui/DomainBadges';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatCount, joinDetails, splitAddress } from '@/domain/formatting';
 import { PROPERTY_TYPE_LABELS } from '@/domain/labels';
+import type { LocalSurveySummary } from '@/domain/localSurvey';
 import { STATUS_APPEARANCE } from '@/theme/appearance';
 import { palette, tones } from '@/theme/tokens';
 
@@ -21,13 +21,14 @@ function PropertyAttribute({ icon, label }: { icon: IconName; label: string }): 
   );
 }
 
-export function PropertyCard({ survey }: { survey: SurveyDetail }): ReactElement {
-  const { property, status, instructions } = survey;
+export function PropertyCard({ survey }: { survey: LocalSurveySummary }): ReactElement {
+  const { property, status, instructions, isVisible } = survey;
+  const pinTone = isVisible ? STATUS_APPEARANCE[status].tone : 'neutral';
   const { addressLine, locality } = splitAddress(property.address);
   return (
     <Card>
       <Row align="flex-start">
-        <Icon name="map-marker" color={tones[STATUS_APPEARANCE[status].tone].main} />
+        <Icon name="map-marker" color={tones[pinTone].main} />
         <Stack flex={1} gap="none">
           <Row align="flex-start">
             <Stack flex={1}>
@@ -35,7 +36,7 @@ export function PropertyCard({ survey }: { survey: SurveyDetail }): ReactElement
                 {addressLine}
               </Text>
             </Stack>
-            <StatusBadge status={status} />
+            {isVisible && <StatusBadge status={status} />}
           </Row>
           <Text tone="neutral" selectable>
             {joinDetails(`${locality} ${property.postcode}`.trim(), property.reference)}
