@@ -36,8 +36,8 @@ export function ReassignSurveysDialog(
         <SurveyorField excludedId={excludedSurveyorId} />
       </FormProvider>
       <Notice>
-        Work that has synced moves with the survey. Work that has not stays on the current
-        surveyor’s phone until you assign the survey back.
+        Synced work moves with the survey. Anything not yet synced stays on the current surveyor’s
+        phone until you assign the survey back.
       </Notice>
     </FormDialog>
   );

@@ -17,7 +17,8 @@ export function MissingPhotosNotice({ survey }: { survey: SurveyDetail }): React
       icon="cloud-upload"
       title={`${formatCount(missingCount, 'photo has', 'photos have')} not arrived.`}
     >
-      You can approve once the surveyor’s phone has finished uploading.
+      You can approve once the surveyor’s phone has finished uploading. If a photo is lost, return
+      the survey so that it can be retaken.
     </Notice>
   );
 }

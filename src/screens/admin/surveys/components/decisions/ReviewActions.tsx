@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import type { SurveyReview } from '@/api';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { ExportReportButton } from '@/screens/admin/exports/ExportReportButton';
-
 
 import { ApproveSurveyDialog } from './ApproveSurveyDialog';
 import { NextSurveyButton } from './NextSurveyButton';
@@ -18,6 +18,7 @@ interface ReviewActionsProps {
 }
 
 export function ReviewActions({ review, onOpenSurvey }: ReviewActionsProps): ReactElement {
+  const { isPhone } = useBreakpoints();
   const { survey } = review;
   const { nextSurveyId } = review.queue;
   const [openDialog, setOpenDialog] = useState<'approve' | 'return' | null>(null);
@@ -34,11 +35,14 @@ export function ReviewActions({ review, onOpenSurvey }: ReviewActionsProps): Rea
 
   return (
     <>
-      <ExportReportButton surveyId={survey.id} propertyReference={survey.property.reference} />
+      {!isPhone && (
+        <ExportReportButton surveyId={survey.id} propertyReference={survey.property.reference} />
+      )}
       {isAwaitingReview(survey) && (
         <>
           <Button
-            label="Return to surveyor"
+            label={isPhone ? 'Return' : 'Return to surveyor'}
+            accessibilityLabel="Return to surveyor"
             variant="outlined"
             onPress={() => setOpenDialog('return')}
           />

@@ -44,7 +44,8 @@ export function BulkSurveyActions({
         onPress={() => setOpenDialog('reschedule')}
       />
       <Button
-        label="Cancel surveys"
+        label="Cancel selected"
+        accessibilityLabel="Cancel selected surveys"
         icon="cancel"
         variant="outlined"
         tone="error"

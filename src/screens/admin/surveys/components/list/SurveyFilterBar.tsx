@@ -5,8 +5,9 @@ import { FilterSelect } from '@/components/forms/SelectField';
 import { FilterBar } from '@/components/table/FilterBar';
 import type { ListControls } from '@/components/table/useListParams';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { SURVEY_TYPE_LABELS } from '@/domain/labels';
-
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { MoreFiltersDialog } from './MoreFiltersDialog';
 import { StatusFilter } from './StatusFilter';
@@ -21,6 +22,9 @@ export function SurveyFilterBar({
 }: FilterProps & Pick<ListControls<object>, 'search'>): ReactElement {
   const { data: surveyors = [] } = useSurveyors();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { isPhone, isWide } = useBreakpoints();
+  // On a tablet, only an icon fits on the row of the other filters.
+  const MoreButton = isPhone || isWide ? Button : IconButton;
 
   return (
     <>
@@ -43,10 +47,10 @@ export function SurveyFilterBar({
           value={filters.surveyorId}
           onChange={(surveyorId) => onChange({ surveyorId })}
         />
-        <Button
+        <MoreButton
           label="More filters"
           icon="filter-variant"
-          variant="text"
+          variant="outlined"
           onPress={() => setIsDialogOpen(true)}
         />
       </FilterBar>

@@ -42,15 +42,15 @@ function renderRenewal({ finding }: ElementRow): ReactElement | null {
 }
 
 const COLUMNS: Column<ElementRow>[] = [
-  { title: 'Element', flex: 1.1, renderCell: renderElement },
+  { title: 'Element', flex: 1.25, renderCell: renderElement },
   {
     title: 'Condition',
-    width: 84,
+    width: 90,
     renderCell: ({ finding }) => (
       <GradeBadge grade={finding?.grade ?? null} notPresent={finding?.notPresent} />
     ),
   },
-  { title: 'Renewal', width: 72, renderCell: renderRenewal },
+  { title: 'Renewal', width: 76, renderCell: renderRenewal },
 ];
 
 function describeProgress(rows: ElementRow[]): string {

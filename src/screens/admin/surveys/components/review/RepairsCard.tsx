@@ -6,13 +6,12 @@ import type { Column } from '@/components/table/columns';
 import { Table } from '@/components/table/Table';
 import { Card } from '@/components/ui/Card';
 import { PriorityBadge } from '@/components/ui/DomainBadges';
-import { Stack } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TotalsTree } from '@/components/ui/TotalsTree';
 import { formatPence } from '@/domain/formatting';
 import { formatUnit } from '@/domain/labels';
 import { space } from '@/theme/tokens';
-
 
 import { EmptyCard } from './EmptyCard';
 import { renderRecordPhotos } from './evidenceColumns';
@@ -22,14 +21,14 @@ import { useReview } from '../../hooks/useReview';
 function RepairDescription({ line }: { line: RepairLineRecord }): ReactElement {
   const review = useReview();
   return (
-    <Stack gap="xs">
-      <View>
+    <Row wrap>
+      <View style={styles.description}>
         <Text>{line.description}</Text>
+        {line.notes !== '' && <Text variant="caption">{line.notes}</Text>}
         <RecordedCaption record={line} />
       </View>
-      {line.notes !== '' && <Text variant="caption">{line.notes}</Text>}
-      {renderRecordPhotos(review, line)}
-    </Stack>
+      <View style={styles.photos}>{renderRecordPhotos(review, line)}</View>
+    </Row>
   );
 }
 
@@ -42,7 +41,7 @@ const COLUMNS: Column<RepairLineRecord>[] = [
   },
   {
     title: 'Priority',
-    width: 80,
+    width: 84,
     renderCell: ({ priority }) => <PriorityBadge priority={priority} />,
   },
   {
@@ -80,4 +79,8 @@ export function RepairsCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ totals: { padding: space.lg } });
+const styles = StyleSheet.create({
+  description: { flexGrow: 1, flexBasis: 160 },
+  photos: { maxWidth: '100%' },
+  totals: { padding: space.lg },
+});

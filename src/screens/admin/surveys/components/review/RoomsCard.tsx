@@ -32,7 +32,7 @@ const COLUMNS: Column<DampFindingRecord>[] = [
   { title: 'Room', flex: 1.25, renderCell: renderRoom },
   {
     title: 'Severity',
-    width: 72,
+    width: 76,
     renderCell: ({ severity }) => <SeverityBadge severity={severity} />,
   },
   { title: 'Readings', width: 92, renderCell: formatReadings },

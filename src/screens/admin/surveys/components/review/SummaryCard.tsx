@@ -8,12 +8,13 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Link } from '@/components/ui/Link';
 import { Stack } from '@/components/ui/Stack';
 import { formatDate, formatPence } from '@/domain/formatting';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { ExportReportButton } from '@/screens/admin/exports/ExportReportButton';
 import type { AdminStackParams } from '@/screens/routes';
 
 import { SurveyChangeActions } from './SurveyChangeActions';
 import { useReview } from '../../hooks/useReview';
 import { countMissingPhotos } from '../../surveyStates';
-
 
 function PhotoCountBadge({ survey }: { survey: SurveyDetail }): ReactElement {
   const missingCount = countMissingPhotos(survey);
@@ -29,6 +30,7 @@ function PhotoCountBadge({ survey }: { survey: SurveyDetail }): ReactElement {
 export function SummaryCard(): ReactElement {
   const navigation = useNavigation<NavigationProp<AdminStackParams>>();
   const { survey, surveyor, formerSurveyors } = useReview();
+  const { isPhone } = useBreakpoints();
   const details = {
     Surveyor: surveyor.displayName,
     Previously: formerSurveyors.map(({ displayName }) => displayName).join(', '),
@@ -63,6 +65,9 @@ export function SummaryCard(): ReactElement {
           </DetailRow>
         )}
       </Stack>
+      {isPhone && (
+        <ExportReportButton surveyId={survey.id} propertyReference={survey.property.reference} />
+      )}
       {survey.status !== 'approved' && survey.cancelledAt === null && (
         <SurveyChangeActions survey={survey} />
       )}

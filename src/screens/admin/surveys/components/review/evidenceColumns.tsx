@@ -31,7 +31,7 @@ export function buildEvidenceColumns<Item>(
   getRecord: (item: Item) => (SurveyRecord & { notes: string }) | undefined,
 ): Column<Item>[] {
   return [
-    { title: 'Notes', flex: 1.3, renderCell: (item) => getRecord(item)?.notes },
+    { title: 'Notes', flex: 1.4, renderCell: (item) => getRecord(item)?.notes },
     {
       title: 'Photos',
       renderCell: (item) => {
