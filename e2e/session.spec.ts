@@ -21,8 +21,7 @@ test('a deactivated surveyor is signed out and told why', async ({
   await surveyorPage.goto('/');
   await surveyorPage.getByText('No surveys assigned.').waitFor();
 
-  const path = { id: organisation.surveyor.user.id };
-  await updateUser({ client: organisation.adminClient, path, body: { active: false } });
+  await organisation.deactivateUser(organisation.surveyor.user.id);
 
   await expect(surveyorPage.getByText('Your account has been deactivated.')).toBeVisible();
 });
@@ -36,7 +35,7 @@ test('a promoted surveyor reaches the Dashboard without a reload', async ({
   await page.getByText('No surveys assigned.').waitFor();
 
   const path = { id: organisation.surveyor.user.id };
-  await updateUser({ client: organisation.adminClient, path, body: { role: 'admin' } });
+  await updateUser({ client: organisation.client, path, body: { role: 'admin' } });
 
   await expect(page).toHaveURL('/dashboard');
 });
@@ -58,7 +57,9 @@ test('a list shows the changes that it missed while offline', async ({
 }) => {
   browserMonitor.allowError(/ERR_INTERNET_DISCONNECTED/);
   await organisation.createProperty({ address: '14 Alder Close' });
-  await adminPage.goto('/dashboard/properties', { waitUntil: 'networkidle' });
+  await adminPage.goto('/dashboard/properties');
+  await adminPage.getByText('14 Alder Close').waitFor();
+  await adminPage.evaluate(() => document.fonts.ready);
   await adminPage.context().setOffline(true);
   await adminPage.getByText('Offline.').waitFor();
   await organisation.createProperty({ address: '88 Kiln Lane' });
