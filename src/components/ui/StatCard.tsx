@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { space } from '@/theme/tokens';
 
 import { cardSurface } from './Card';
@@ -8,6 +9,8 @@ import { IconTile, type IconTileProps } from './IconTile';
 import { Pressable } from './Pressable';
 import { Row } from './Stack';
 import { Text } from './Text';
+
+const MAX_LARGE_VALUE_LENGTH = 6;
 
 interface StatCardProps extends IconTileProps {
   label: string;
@@ -25,12 +28,13 @@ export function StatCard({
   tone,
   onPress,
 }: StatCardProps): ReactElement {
+  const isCompact = useBreakpoints().isPhone || value.length > MAX_LARGE_VALUE_LENGTH;
   const content = (
     <>
       <Row align="flex-start" justify="space-between" gap="xs">
         <View style={styles.figure}>
           <Text tone="neutral">{label}</Text>
-          <Text variant="figure">{value}</Text>
+          <Text variant={isCompact ? 'title' : 'figure'}>{value}</Text>
         </View>
         <IconTile icon={icon} tone={tone} />
       </Row>
