@@ -12,7 +12,7 @@ export interface ChartSeries {
 
 export function ChartLegend({ series }: { series: ChartSeries[] }): ReactElement {
   return (
-    <Row wrap style={styles.legend}>
+    <Row wrap gap="md" style={styles.legend}>
       {series.map(({ label, color }) => (
         <Row key={label} gap="xs">
           <View style={[styles.swatch, { backgroundColor: color }]} />
@@ -24,6 +24,6 @@ export function ChartLegend({ series }: { series: ChartSeries[] }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  legend: { flexShrink: 1, columnGap: space.lg },
+  legend: { flexShrink: 1 },
   swatch: { width: space.md, height: space.md, borderRadius: 3 },
 });

@@ -14,7 +14,7 @@ import { NewSurveyDialog } from '@/screens/admin/surveys/NewSurveyDialog';
 import { RejectedWorkNotice } from '@/screens/admin/surveys/RejectedWorkNotice';
 
 import { ConditionCard } from './components/ConditionCard';
-import { CoverageLine } from './components/CoverageLine';
+import { CoverageLine } from './components/Coverage';
 import { DashboardColumns } from './components/DashboardColumns';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
 import { RepairValueCard } from './components/RepairValueCard';
@@ -44,7 +44,7 @@ export function DashboardScreen(): ReactElement {
           setup.hasSurvey ? (
             <>
               {!setup.hasActiveRateSet && <MissingRatesNotice />}
-              <StatusCards statusCounts={statusCounts} />
+              <StatusCards statusCounts={statusCounts} coverage={coverage} />
               <DashboardColumns
                 main={<ConditionCard conditions={conditions} gradedCount={coverage.gradedCount} />}
               >

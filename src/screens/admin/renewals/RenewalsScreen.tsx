@@ -17,7 +17,7 @@ import { ForecastView } from './components/ForecastView';
 import { UnitCostsDialog } from './components/UnitCostsDialog';
 
 function describeCoverage({ gradedCount, propertyCount }: Coverage): string {
-  return `30-year forecast · Covers ${formatInteger(gradedCount)} of ${formatCount(propertyCount, 'home')}`;
+  return `Covers ${formatInteger(gradedCount)} of ${formatCount(propertyCount, 'home')}`;
 }
 
 export function RenewalsScreen(): ReactElement {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import type { GradeDistribution } from '@/api';
@@ -40,7 +41,7 @@ export function ConditionCard({ conditions, gradedCount }: ConditionCardProps): 
   const { query, setFilters } = useListParams(zConditionParams);
   if (conditions.length === 0) {
     return (
-      <Card title={TITLE}>
+      <Card title={TITLE} style={styles.grow}>
         <EmptyView
           icon="chart-bar-stacked"
           title="No grades yet"
@@ -55,6 +56,7 @@ export function ConditionCard({ conditions, gradedCount }: ConditionCardProps): 
   return (
     <Card
       title={TITLE}
+      style={styles.grow}
       trailing={
         <FilterSelect
           label="Order of elements"
@@ -66,7 +68,7 @@ export function ConditionCard({ conditions, gradedCount }: ConditionCardProps): 
     >
       <Row wrap justify="space-between">
         <ChartLegend series={GRADE_SERIES} />
-        <Text variant="caption" tone="neutral" align="right" style={{ flexGrow: 1 }}>
+        <Text variant="caption" tone="neutral" align="right" style={styles.grow}>
           Poor or worse
         </Text>
       </Row>
@@ -88,3 +90,5 @@ export function ConditionCard({ conditions, gradedCount }: ConditionCardProps): 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

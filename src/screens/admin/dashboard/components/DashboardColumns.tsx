@@ -20,7 +20,7 @@ export function DashboardColumns({ main, children }: DashboardColumnsProps): Rea
     );
   }
   return (
-    <Row gap="lg" align="flex-start">
+    <Row gap="lg" align="stretch">
       <Stack flex={8}>{main}</Stack>
       <Stack flex={5} gap="lg">
         {children}

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ElementRenewals, RenewalTotal, RenewalYear } from '@/api';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { formatWholePounds } from '@/domain/figures';
-import { formatCount, joinDetails } from '@/domain/formatting';
+import { formatCount, formatPence, joinDetails } from '@/domain/formatting';
 import { useAdminNavigation } from '@/screens/admin/useAdminNavigation';
 import { palette, space, tones, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
@@ -43,7 +42,7 @@ export function ElementRow({ renewals, visibleYears, measure }: ElementRowProps)
         <Text weight="medium">{label}</Text>
         <Text variant="caption" tone={unitCostPence === null ? 'warning' : 'neutral'}>
           {joinDetails(
-            unitCostPence === null ? 'No cost' : formatWholePounds(unitCostPence),
+            unitCostPence === null ? 'No cost' : formatPence(unitCostPence),
             `${planningLifeYears} years`,
           )}
         </Text>
@@ -88,6 +87,7 @@ export const tableStyles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     gap: 1,
+    paddingRight: space.xs,
     minHeight: TOUCH_TARGET_SIZE,
     borderBottomWidth: 1,
     borderBottomColor: palette.divider,

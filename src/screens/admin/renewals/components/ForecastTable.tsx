@@ -46,7 +46,7 @@ export function ForecastTable({
 
   return (
     <Card
-      title="Renewals by element"
+      title="By element"
       isFlush
       trailing={
         <Row gap="xs">

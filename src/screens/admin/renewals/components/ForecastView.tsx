@@ -46,7 +46,7 @@ export function ForecastView({ forecast, onEditCosts }: ForecastViewProps): Reac
       <MissingCostsNotice elements={elements} onEditCosts={onEditCosts} />
       <ForecastTotals forecast={forecast} measure={viewProps.measure} />
       <Card
-        title="Renewals by year"
+        title="30-year forecast"
         trailing={
           <Row wrap style={{ flexShrink: 1 }}>
             <FilterSelect
