@@ -9,13 +9,20 @@ from fastapi.responses import StreamingResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.core.clock import get_current_time, get_uk_date
-from gable.core.dependencies import begin_transaction
+from gable.core.dependencies import AppSessionFactory
 from gable.features.exports.cells import ExportStatement
 
 ROWS_PER_CHUNK = 1000
 
+
+async def open_read_session(session_factory: AppSessionFactory) -> AsyncIterator[AsyncSession]:
+    # It never commits: a cancelled download invalidates the connection, so a commit would raise.
+    async with session_factory() as session:
+        yield session
+
+
 # scope="request" keeps the transaction, and its cursor, open until the response has been sent.
-StreamingSession = Annotated[AsyncSession, Depends(begin_transaction, scope="request")]
+StreamingSession = Annotated[AsyncSession, Depends(open_read_session, scope="request")]
 
 
 def encode_rows(rows: Iterable[Iterable[object]]) -> bytes:

@@ -33,7 +33,7 @@ function getStepBadge(
   if (step.completedAt !== null) {
     const wasLate = describeDeadline(step, parseISO(step.completedAt))?.state === 'overdue';
     return wasLate
-      ? { label: 'Done after target', tone: 'warning' }
+      ? { label: 'Recorded after target', tone: 'warning' }
       : { label: 'Done', tone: 'success' };
   }
   if (isReadOnly) {

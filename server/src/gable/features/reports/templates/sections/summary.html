@@ -15,7 +15,9 @@
   <th>{{ label }}</th>
   <td>
     <div class="track">
-      <div class="bar {{ class_name }}" style="width: {{ (100 * value / (total or 1)) | round(1) }}%"></div>
+      {% if value and total %}
+      <div class="bar {{ class_name }}" style="width: {{ (100 * value / total) | round(1) }}%"></div>
+      {% endif %}
     </div>
   </td>
   <td class="number">{{ text }}</td>
