@@ -35,7 +35,8 @@ function renderScrollView(scrollProps: ScrollViewProps): ReactElement<ScrollView
   return <KeyboardScrollView {...scrollProps} />;
 }
 
-interface ListBodyProps<Item> extends FlatListProps<Item> {
+/** A custom scroll component ignores `onRefresh`: pass `refreshControl`. */
+interface ListBodyProps<Item> extends Omit<FlatListProps<Item>, 'onRefresh' | 'refreshing'> {
   ref?: Ref<FlatList<Item>>;
   /** Set to false when the items are CardSegments. */
   hasGaps?: boolean;

@@ -26,6 +26,15 @@ describe('FormDialog', () => {
     expect(onClose).not.toHaveBeenCalled();
   });
 
+  it('closes once discarding is confirmed', () => {
+    const { onClose } = renderDialog({ isDirty: true });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
   it('ignores a second submit while it is busy', () => {
     const { onSubmit } = renderDialog({ isBusy: true });
 

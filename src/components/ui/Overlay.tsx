@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { palette } from '@/theme/tokens';
+
+const IsNestedContext = createContext(false);
 
 interface OverlayProps {
   /** The accessible name. */
@@ -15,6 +18,22 @@ interface OverlayProps {
 
 /** A full-window modal layer. Unlike Paper's Portal, it traps focus and keeps React context. */
 export function Overlay({ label, onClose, onBackdropPress, children }: OverlayProps): ReactElement {
+  const isNested = use(IsNestedContext);
+  const content = (
+    <SafeAreaProvider>
+      <View
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onBackdropPress}
+      />
+      <IsNestedContext value>{children}</IsNestedContext>
+    </SafeAreaProvider>
+  );
+
+  // When two nested Modals unmount together, UIKit can dismiss only the inner view controller.
+  if (isNested && Platform.OS === 'ios') {
+    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  }
   return (
     <Modal
       transparent
@@ -26,14 +45,7 @@ export function Overlay({ label, onClose, onBackdropPress, children }: OverlayPr
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <SafeAreaProvider>
-        <View
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onBackdropPress}
-        />
-        {children}
-      </SafeAreaProvider>
+      {content}
     </Modal>
   );
 }
