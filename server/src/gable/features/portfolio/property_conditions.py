@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, or_
+from sqlalchemy import ColumnElement, exists, func, or_, select
 
 from gable.core.clock import get_current_time, get_uk_date
 from gable.models.portfolio import ElementCondition
@@ -42,7 +42,8 @@ def build_element_condition(
 
 def build_not_surveyed_condition() -> ColumnElement[bool]:
     """Match properties with no approved stock survey completed in COVERAGE_PERIOD_YEARS."""
-    period_start = func.now() - func.make_interval(COVERAGE_PERIOD_YEARS)
+    # As a subquery, the date arithmetic runs once and not for each row.
+    period_start = select(func.now() - func.make_interval(COVERAGE_PERIOD_YEARS)).scalar_subquery()
     return or_(
         Property.last_stock_survey_at.is_(None), Property.last_stock_survey_at < period_start
     )
