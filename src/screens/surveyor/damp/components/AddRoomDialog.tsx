@@ -6,11 +6,11 @@ import { useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { newRoomSchema, type RoomValues } from '@/domain/captureForms';
 import { suggestRoomNames } from '@/domain/locationSuggestions';
-import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
 import { saveRecord } from '@/services/survey-records/recordWrites';
 
 import { useEditedRecord } from '../../records/hooks/useEditedRecord';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
+import { useRecordMutation } from '../../records/hooks/useRecordMutation';
 import { SEVERITY_OPTIONS } from '../severityOptions';
 
 const BLANK_DETAILS = { areaM2: null, cause: 'unknown', humidityPct: null, notes: '' } as const;
@@ -28,7 +28,7 @@ export function AddRoomDialog({ onAdded, onClose }: AddRoomDialogProps): ReactEl
     room: '',
     severity: undefined,
   });
-  const save = useDeviceMutation(
+  const save = useRecordMutation(
     (storage, values: Pick<RoomValues, 'room' | 'severity'>) =>
       saveRecord(storage, reference, { ...values, ...BLANK_DETAILS }),
     {

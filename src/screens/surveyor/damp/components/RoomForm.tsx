@@ -49,6 +49,16 @@ export function RoomForm({ room, hasPhoto, autosave }: RoomFormProps): ReactElem
           form.saveEdit({ severity: value, cause: value === 'none' ? 'unknown' : cause })
         }
       />
+      <PhotoField
+        parentType="damp"
+        parentId={room.id}
+        subject={room.room}
+        error={
+          isPhotoRequired(severity) && !hasPhoto
+            ? `${DAMP_SEVERITY_LABELS[severity]} damp must have a photo.`
+            : undefined
+        }
+      />
       <FieldPair>
         <AutosaveNumberField
           form={form}
@@ -68,16 +78,6 @@ export function RoomForm({ room, hasPhoto, autosave }: RoomFormProps): ReactElem
           onChange={(value) => form.saveEdit({ cause: value })}
         />
       )}
-      <PhotoField
-        parentType="damp"
-        parentId={room.id}
-        subject={room.room}
-        error={
-          isPhotoRequired(severity) && !hasPhoto
-            ? `${DAMP_SEVERITY_LABELS[severity]} damp must have a photo.`
-            : undefined
-        }
-      />
       <AutosaveTextField form={form} name="notes" label="Notes" multiline />
       <LinkedRecords
         parentType="damp"

@@ -18,13 +18,17 @@ import { AutosaveFooter } from '../../records/components/AutosaveFooter';
 import { AutosaveGuard } from '../../records/components/AutosaveGuard';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 import { useOpenRow } from '../../records/hooks/useOpenRow';
+import { useWaitForRefresh } from '../../records/hooks/useRecordMutation';
 
 export function RoomList({ initialRoomId }: { initialRoomId?: string }): ReactElement {
   const { survey, isReadOnly } = useLoadedSurvey();
   const { storage } = useSurveyorServices();
+  const waitForRefresh = useWaitForRefresh();
   const [autosave] = useState<Autosave<RoomValues>>(() =>
     createAutosave(roomDraftSchema, (id, changes) =>
-      updateRecord(storage, { entity: 'damp_finding', surveyId: survey.id, id }, changes),
+      updateRecord(storage, { entity: 'damp_finding', surveyId: survey.id, id }, changes).then(
+        waitForRefresh,
+      ),
     ),
   );
   const { openKey, toggleRow } = useOpenRow(initialRoomId, autosave.flushDrafts);

@@ -9,7 +9,6 @@ import { formatDate } from '@/domain/formatting';
 import { NO_ACCESS_REASON_LABELS } from '@/domain/labels';
 import { saveRecord } from '@/services/survey-records/recordWrites';
 
-import { EarlierVisits } from './EarlierVisits';
 import { RecordEditor } from '../../records/components/RecordEditor';
 import { useEditedRecord } from '../../records/hooks/useEditedRecord';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
@@ -17,12 +16,11 @@ import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 const REASON_OPTIONS = buildOptions(NO_ACCESS_REASON_LABELS);
 
 export function NoAccessEditor({ visitId }: { visitId?: string }): ReactElement {
-  const { survey, isReadOnly } = useLoadedSurvey();
+  const { isReadOnly } = useLoadedSurvey();
   const { reference, record } = useEditedRecord('no_access_visit', visitId);
   const form = useZodForm(noAccessFormSchema, record ?? { reason: undefined, notes: '' });
   const fieldProps = { control: form.control, disabled: isReadOnly };
   const visitTime = record && formatDate(record.recordedAt, 'dateTime');
-  const earlierVisits = record ? [] : survey.noAccessVisits.filter(({ id }) => id !== reference.id);
 
   return (
     <RecordEditor
@@ -33,7 +31,6 @@ export function NoAccessEditor({ visitId }: { visitId?: string }): ReactElement 
       form={form}
       onSave={(storage, values) => saveRecord(storage, reference, values)}
     >
-      {earlierVisits.length > 0 && <EarlierVisits visits={earlierVisits} />}
       {visitTime !== undefined && <Notice icon="clock-outline">Visited {visitTime}</Notice>}
       {!record && !isReadOnly && (
         <Notice>Record why you could not get in. The survey stays on your list.</Notice>

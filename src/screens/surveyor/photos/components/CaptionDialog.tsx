@@ -5,8 +5,9 @@ import { FormTextField } from '@/components/forms/FormFields';
 import { useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { captionFormSchema } from '@/domain/captureForms';
-import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
 import { updateRecord } from '@/services/survey-records/recordWrites';
+
+import { useRecordMutation } from '../../records/hooks/useRecordMutation';
 
 interface CaptionDialogProps {
   photo: PhotoRecord;
@@ -16,7 +17,7 @@ interface CaptionDialogProps {
 export function CaptionDialog({ photo, onClose }: CaptionDialogProps): ReactElement {
   const { id, surveyId, caption } = photo;
   const { control, formState, handleSubmit } = useZodForm(captionFormSchema, { caption });
-  const save = useDeviceMutation(
+  const save = useRecordMutation(
     (storage, changes: { caption: string }) =>
       updateRecord(storage, { entity: 'photo', surveyId, id }, changes),
     { onSuccess: onClose },

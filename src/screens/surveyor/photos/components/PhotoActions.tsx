@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { PhotoRecord } from '@/api';
 import { IconButton } from '@/components/ui/IconButton';
+import { getRecordLabel } from '@/domain/recordLabels';
 import { canDeleteRecord } from '@/domain/surveyRecords';
 import { useSurveyorServices } from '@/hooks/surveyor/useSurveyorServices';
 import { useSnackbar } from '@/hooks/useSnackbar';
@@ -11,14 +12,8 @@ import { CaptionDialog } from './CaptionDialog';
 import { DeleteRecordDialog } from '../../records/components/DeleteRecordDialog';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 
-export function PhotoActions({
-  photo,
-  label,
-}: {
-  photo: PhotoRecord;
-  label: string;
-}): ReactElement {
-  const { isReadOnly } = useLoadedSurvey();
+export function PhotoActions({ photo }: { photo: PhotoRecord }): ReactElement {
+  const { survey, referenceData, isReadOnly } = useLoadedSurvey();
   const { storage } = useSurveyorServices();
   const { showMessage } = useSnackbar();
   const [openDialog, setOpenDialog] = useState<'caption' | 'delete' | null>(null);
@@ -45,7 +40,7 @@ export function PhotoActions({
         <DeleteRecordDialog
           entity="photo"
           record={photo}
-          subject={label}
+          subject={`this ${getRecordLabel(survey, photo, referenceData)}`}
           onDeleted={() => showMessage('Photo deleted')}
           onClose={closeDialog}
         />

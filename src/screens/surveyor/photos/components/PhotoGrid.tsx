@@ -1,63 +1,60 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
-import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { useDevicePhotoSource } from '@/components/photos/useDevicePhotoSource';
-import type { LocalPhoto } from '@/domain/localSurvey';
+import { contentColumn, ListBody } from '@/components/layout/ScreenBody';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { formatDate } from '@/domain/formatting';
+import { getRecordLabel } from '@/domain/recordLabels';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { space } from '@/theme/tokens';
 
-import { PhotoActions } from './PhotoActions';
+import { DevicePhotoThumbnail } from './DevicePhotoThumbnail';
+import { DevicePhotoViewer } from './DevicePhotoViewer';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 
-interface DeviceThumbnailProps {
-  photo: LocalPhoto;
-  label: string;
-  size?: number;
-  onPress: () => void;
-}
-
-function DeviceThumbnail({ photo, ...thumbnailProps }: DeviceThumbnailProps): ReactElement {
-  return <PhotoThumbnail {...thumbnailProps} source={useDevicePhotoSource(photo, 'thumbnail')} />;
-}
-
-interface PhotoGridProps {
-  photos: LocalPhoto[];
-  /** Starts each thumbnail's accessible name: "Kitchen photo". */
-  label: string;
-  thumbnailSize?: number;
-  onAdd?: () => void;
-}
-
-/** Thumbnails that open in the viewer, where a photo can be captioned or deleted. */
-export function PhotoGrid({ photos, label, thumbnailSize, onAdd }: PhotoGridProps): ReactElement {
-  const { isReadOnly } = useLoadedSurvey();
-  const [openPhotoId, setOpenPhotoId] = useState<string>();
-  const openPhoto = photos.find(({ id }) => id === openPhotoId);
-  const source = useDevicePhotoSource(openPhoto, 'full');
+/** Every photo of the survey, the latest first. */
+export function PhotoGrid({ emptyView }: { emptyView: ReactElement }): ReactElement {
+  const { survey, referenceData } = useLoadedSurvey();
+  const { width } = useWindowDimensions();
+  const columnCount = useBreakpoints().isPhone ? 2 : 4;
+  const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  const photos = [...survey.photos].reverse();
+  const rowWidth = Math.min(width, Number(contentColumn.maxWidth)) - 2 * space.lg;
+  const size = (rowWidth - (columnCount - 1) * space.md) / columnCount;
 
   return (
-    <PhotoStrip onAdd={onAdd} isAddDisabled={isReadOnly}>
-      {photos.map((photo, index) => (
-        <DeviceThumbnail
-          key={photo.id}
-          photo={photo}
-          label={`${label} ${index + 1}`}
-          size={thumbnailSize}
-          onPress={() => setOpenPhotoId(photo.id)}
-        />
-      ))}
-      {openPhoto && (
-        <PhotoViewer
-          photos={photos}
-          index={photos.indexOf(openPhoto)}
-          source={source}
-          onIndexChange={(index) => setOpenPhotoId(photos[index]?.id)}
-          onClose={() => setOpenPhotoId(undefined)}
-          actions={
-            <PhotoActions photo={openPhoto} label={`${label} ${photos.indexOf(openPhoto) + 1}`} />
-          }
-        />
-      )}
-    </PhotoStrip>
+    <>
+      <ListBody
+        // FlatList cannot change numColumns while it is mounted.
+        key={columnCount}
+        numColumns={columnCount}
+        columnWrapperStyle={styles.row}
+        data={photos}
+        ListEmptyComponent={emptyView}
+        renderItem={({ item: photo }) => {
+          const label = getRecordLabel(survey, photo, referenceData);
+          return (
+            <Stack gap="none" style={{ width: size }}>
+              <DevicePhotoThumbnail
+                photo={photo}
+                label={label}
+                size={size}
+                onPress={() => setOpenPhotoId(photo.id)}
+              />
+              <Text weight="medium" numberOfLines={2} style={styles.label}>
+                {label}
+              </Text>
+              <Text variant="caption" tone="neutral" numberOfLines={2}>
+                {photo.caption || formatDate(photo.takenAt, 'dateTime')}
+              </Text>
+            </Stack>
+          );
+        }}
+      />
+      <DevicePhotoViewer photos={photos} openPhotoId={openPhotoId} onChange={setOpenPhotoId} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ row: { gap: space.md }, label: { marginTop: space.xs } });

@@ -1,27 +1,19 @@
 import { type ReactElement, useState } from 'react';
 
-import { ListBody } from '@/components/layout/ScreenBody';
 import { SurveyFrame } from '@/components/sync/SurveyFrame';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/StateViews';
-import { groupBy } from '@/domain/groupBy';
-import { getRecordLabel } from '@/domain/recordLabels';
 
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 import type { PhotoTarget } from '../capturedImage';
 import { PhotoCapture } from './PhotoCapture';
 import { PhotoGrid } from './PhotoGrid';
 
-// Three fit across a screen that is 360 wide.
-const THUMBNAIL_SIZE = 92;
-
 const SURVEY_TARGET: PhotoTarget = { parentType: 'survey', parentId: null, subject: 'Survey' };
 
 export function PhotoList(): ReactElement {
-  const { survey, referenceData, isReadOnly } = useLoadedSurvey();
+  const { survey, isReadOnly } = useLoadedSurvey();
   const [isCapturing, setIsCapturing] = useState(false);
-  const groups = groupBy(survey.photos, (photo) => getRecordLabel(survey, photo, referenceData));
 
   return (
     <SurveyFrame
@@ -36,10 +28,8 @@ export function PhotoList(): ReactElement {
         />
       }
     >
-      <ListBody
-        data={[...groups]}
-        keyExtractor={([label]) => label}
-        ListEmptyComponent={
+      <PhotoGrid
+        emptyView={
           <EmptyView
             icon="image-multiple-outline"
             title="No photos"
@@ -50,11 +40,6 @@ export function PhotoList(): ReactElement {
             }
           />
         }
-        renderItem={({ item: [label, photos] }) => (
-          <Card title={`${label}s`} trailing={String(photos.length)}>
-            <PhotoGrid photos={photos} label={label} thumbnailSize={THUMBNAIL_SIZE} />
-          </Card>
-        )}
       />
       {isCapturing && <PhotoCapture target={SURVEY_TARGET} onClose={() => setIsCapturing(false)} />}
     </SurveyFrame>

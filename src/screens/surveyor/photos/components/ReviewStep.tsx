@@ -7,7 +7,6 @@ import { FormTextField } from '@/components/forms/FormFields';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
-import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
 import { addPhoto } from '@/services/photos/addPhoto';
 import { space } from '@/theme/tokens';
 
@@ -16,6 +15,7 @@ import { ensureParentFinding } from '../../records/findingParents';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 import type { CapturedImage, PhotoTarget } from '../capturedImage';
 import { CaptureDetails } from './CaptureDetails';
+import { useRecordMutation } from '../../records/hooks/useRecordMutation';
 
 interface ReviewStepProps {
   capturedImage: CapturedImage;
@@ -33,7 +33,7 @@ export function ReviewStep({
   onSaved,
 }: ReviewStepProps): ReactElement {
   const { survey } = useLoadedSurvey();
-  const save = useDeviceMutation(
+  const save = useRecordMutation(
     async (storage, caption: string) => {
       await ensureParentFinding(storage, survey, parentId);
       await addPhoto(storage, {

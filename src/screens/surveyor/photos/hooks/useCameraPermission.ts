@@ -20,8 +20,6 @@ export function useCameraPermission(): CameraPermission {
   const { data: status, refetch } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => camera.getPermission(),
-    networkMode: 'always',
-    staleTime: 0,
   });
 
   useEffect(

@@ -2,10 +2,10 @@ import { createContext, type ReactElement, useCallback, useRef } from 'react';
 import { type FlatList, type FlatListProps, useWindowDimensions, View } from 'react-native';
 
 import { ListBody } from '@/components/layout/ScreenBody';
-import { space, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { space } from '@/theme/tokens';
 
 // Keeps the previous row in view, as confirmation of what was just recorded.
-const OPEN_ROW_OFFSET = TOUCH_TARGET_SIZE;
+const OPEN_ROW_OFFSET = 56;
 
 // Lets the last rows scroll to the same position as the others.
 const END_PADDING_RATIO = 0.25;

@@ -33,5 +33,5 @@ export function AutosaveNumberField<Values>({
   name,
   ...fieldProps
 }: FieldBinding<Values> & ComponentProps<typeof NumberField>): ReactElement {
-  return <NumberField selectTextOnFocus {...useBoundProps({ form, name })} {...fieldProps} />;
+  return <NumberField {...useBoundProps({ form, name })} {...fieldProps} />;
 }

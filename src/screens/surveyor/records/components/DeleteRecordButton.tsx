@@ -9,6 +9,9 @@ import { useSurveyorServices } from '@/hooks/surveyor/useSurveyorServices';
 import { DeleteRecordDialog, type DeleteRecordDialogProps } from './DeleteRecordDialog';
 import { useLoadedSurvey } from '../hooks/useLoadedSurvey';
 
+const DELETE_APPEARANCE = { tone: 'error', icon: 'trash-can-outline' } as const;
+const CLEAR_APPEARANCE = { tone: 'neutral', icon: 'eraser' } as const;
+
 interface DeleteRecordButtonProps extends Omit<DeleteRecordDialogProps, 'onClose'> {
   label: string;
 }
@@ -27,8 +30,7 @@ export function DeleteRecordButton({
       <Button
         label={label}
         variant="text"
-        tone="error"
-        icon="trash-can-outline"
+        {...(dialogProps.verb === 'Clear' ? CLEAR_APPEARANCE : DELETE_APPEARANCE)}
         disabled={isReadOnly || !isDeletable}
         onPress={() => setIsConfirming(true)}
       />

@@ -5,11 +5,11 @@ import { formatCount } from '@/domain/formatting';
 import type { LocalSurvey } from '@/domain/localSurvey';
 import { filterByParent } from '@/domain/recordParents';
 import { canDeleteRecord, type RecordEntity, type SurveyRecord } from '@/domain/surveyRecords';
-import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
 import { useSurveyorServices } from '@/hooks/surveyor/useSurveyorServices';
 import { deleteRecord } from '@/services/survey-records/recordWrites';
 
 import { useLoadedSurvey } from '../hooks/useLoadedSurvey';
+import { useRecordMutation } from '../hooks/useRecordMutation';
 
 export interface DeleteRecordDialogProps {
   entity: RecordEntity;
@@ -45,7 +45,7 @@ export function DeleteRecordDialog({
 }: DeleteRecordDialogProps): ReactElement {
   const { survey } = useLoadedSurvey();
   const { userId } = useSurveyorServices().storage;
-  const deletion = useDeviceMutation(
+  const deletion = useRecordMutation(
     (storage) => deleteRecord(storage, { entity, surveyId: survey.id, id: record.id }),
     {
       onSuccess() {

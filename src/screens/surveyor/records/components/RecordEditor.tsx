@@ -1,13 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
 import { ScrollBody } from '@/components/layout/ScreenBody';
 import { SurveyFrame } from '@/components/sync/SurveyFrame';
 import { Button } from '@/components/ui/Button';
 import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import { filterByParent } from '@/domain/recordParents';
-import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { deleteRecord } from '@/services/survey-records/recordWrites';
 import type { DeviceStorage } from '@/services/surveyor/deviceStorage';
@@ -17,6 +17,7 @@ import { SaveFailureNotice } from './SaveFailureNotice';
 import { PhotoField } from '../../photos/components/PhotoField';
 import type { EditedRecord } from '../hooks/useEditedRecord';
 import { useLoadedSurvey } from '../hooks/useLoadedSurvey';
+import { useRecordMutation } from '../hooks/useRecordMutation';
 
 const EDITOR_KINDS = {
   repair_line: { label: 'Repair', photoParentType: 'repair' },
@@ -40,6 +41,7 @@ interface RecordEditorProps<Input extends FieldValues, Output> extends EditedRec
   step?: ReactNode;
   /** When set, Back calls it and stays on the screen. */
   onStepBack?: () => void;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -55,6 +57,7 @@ export function RecordEditor<Input extends FieldValues, Output>({
   footerSummary,
   step,
   onStepBack,
+  scrollRef,
   children,
 }: RecordEditorProps<Input, Output>): ReactElement {
   const { survey, isReadOnly } = useLoadedSurvey();
@@ -63,6 +66,7 @@ export function RecordEditor<Input extends FieldValues, Output>({
   const { isDirty } = useFormState({ control: form.control });
   const [phase, setPhase] = useState<'editing' | 'confirming_discard' | 'closing'>('editing');
   const { label, photoParentType } = EDITOR_KINDS[reference.entity];
+  const noun = label.toLowerCase();
   // Photos are stored as they are taken, so discarding a new record has to delete them.
   const draftPhotos = record ? [] : filterByParent(survey.photos, reference.id);
   const hasChanges = isDirty || hasOtherChanges || draftPhotos.length > 0;
@@ -83,8 +87,8 @@ export function RecordEditor<Input extends FieldValues, Output>({
     setPhase('closing');
   }
 
-  const save = useDeviceMutation(onSave, { onSuccess: () => closeWithMessage(`${label} saved`) });
-  const photoDeletion = useDeviceMutation(
+  const save = useRecordMutation(onSave, { onSuccess: () => closeWithMessage(`${label} saved`) });
+  const photoDeletion = useRecordMutation(
     (storage, id: string) => deleteRecord(storage, { entity: 'photo', surveyId: survey.id, id }),
     { onError: showError },
   );
@@ -99,7 +103,7 @@ export function RecordEditor<Input extends FieldValues, Output>({
       {save.isError && <SaveFailureNotice />}
       {footerSummary}
       <Button
-        label={`Save ${label.toLowerCase()}`}
+        label={`Save ${noun}`}
         tone="success"
         isBusy={save.isPending || save.isSuccess}
         disabled={isReadOnly}
@@ -111,12 +115,12 @@ export function RecordEditor<Input extends FieldValues, Output>({
   return (
     <SurveyFrame survey={survey} title={title} trailing={null} footer={!step && footer}>
       {step || (
-        <ScrollBody>
+        <ScrollBody ref={scrollRef}>
           {children}
           <PhotoField parentType={photoParentType} parentId={reference.id} subject={label} />
           {record && subject && (
             <DeleteRecordButton
-              label={`Delete ${label.toLowerCase()}`}
+              label={`Delete ${noun}`}
               entity={reference.entity}
               record={record}
               subject={subject}
@@ -126,7 +130,13 @@ export function RecordEditor<Input extends FieldValues, Output>({
         </ScrollBody>
       )}
       {phase === 'confirming_discard' && (
-        <DiscardChangesDialog onConfirm={discardChanges} onClose={() => setPhase('editing')} />
+        <DiscardChangesDialog
+          {...(draftPhotos.length > 0 && {
+            message: `This ${noun} has not been saved. Its photos will be deleted.`,
+          })}
+          onConfirm={discardChanges}
+          onClose={() => setPhase('editing')}
+        />
       )}
     </SurveyFrame>
   );

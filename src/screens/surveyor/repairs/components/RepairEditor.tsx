@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { useZodForm } from '@/components/forms/useZodForm';
 import { repairFormSchema } from '@/domain/captureForms';
@@ -24,6 +25,7 @@ export function RepairEditor(params: SurveyorStackParams['RepairEditor']): React
   const [rate, setRate] = useState<CopiedRate | undefined>(record);
   const [isChangingRate, setIsChangingRate] = useState(false);
   const [query, setQuery] = useState('');
+  const scrollRef = useRef<ScrollView>(null);
   const form = useZodForm(
     repairFormSchema,
     record ?? {
@@ -58,6 +60,7 @@ export function RepairEditor(params: SurveyorStackParams['RepairEditor']): React
       title={record ? 'Repair' : 'Add repair'}
       subject={record && `repair ${record.code}`}
       form={form}
+      scrollRef={scrollRef}
       hasOtherChanges={rate?.rateItemId !== record?.rateItemId}
       onSave={async (storage, values) => {
         if (!rate) {
@@ -84,7 +87,12 @@ export function RepairEditor(params: SurveyorStackParams['RepairEditor']): React
       {rate && (
         <>
           <RateCard rate={rate} onChange={() => setIsChangingRate(true)} />
-          <RepairFields control={form.control} unit={rate.unit} onAddHazard={openHazardEditor} />
+          <RepairFields
+            control={form.control}
+            unit={rate.unit}
+            onAddHazard={openHazardEditor}
+            onScrollRequest={(y) => scrollRef.current?.scrollTo({ y })}
+          />
         </>
       )}
     </RecordEditor>

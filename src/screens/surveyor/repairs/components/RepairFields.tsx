@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { FormTextField, FormTileSelector } from '@/components/forms/FormFields';
 import { REPAIR_PRIORITY_LABELS } from '@/domain/labels';
@@ -13,17 +14,34 @@ import { LocationField } from './LocationField';
 import { QuantityField } from './QuantityField';
 
 const PRIORITY_OPTIONS = buildToneOptions(REPAIR_PRIORITY_LABELS, PRIORITY_TONES);
+const PRIORITY_FIELD_HEIGHT = 96;
 
 interface RepairFieldsProps {
   control: RepairFormControl;
   unit: string;
   onAddHazard: () => void;
+  onScrollRequest: (offset: number) => void;
 }
 
-export function RepairFields({ control, unit, onAddHazard }: RepairFieldsProps): ReactElement {
+export function RepairFields({
+  control,
+  unit,
+  onAddHazard,
+  onScrollRequest,
+}: RepairFieldsProps): ReactElement {
   const { isReadOnly } = useLoadedSurvey();
   const priority = useWatch({ control, name: 'priority' });
   const fieldProps = { control, disabled: isReadOnly };
+  const { dirtyFields } = useFormState({ control, name: 'priority' });
+  const isPriorityChanged = dirtyFields.priority;
+
+  // On a short screen the notice appears below the visible area.
+  function revealNotice({ nativeEvent }: LayoutChangeEvent): void {
+    if (isPriorityChanged) {
+      onScrollRequest(nativeEvent.layout.y - PRIORITY_FIELD_HEIGHT);
+    }
+  }
+
   return (
     <>
       <QuantityField {...fieldProps} unit={unit} />
@@ -34,7 +52,11 @@ export function RepairFields({ control, unit, onAddHazard }: RepairFieldsProps):
         label="Priority"
         options={PRIORITY_OPTIONS}
       />
-      {priority === 'emergency' && !isReadOnly && <EmergencyNotice onAddHazard={onAddHazard} />}
+      {priority === 'emergency' && !isReadOnly && (
+        <View onLayout={revealNotice}>
+          <EmergencyNotice onAddHazard={onAddHazard} />
+        </View>
+      )}
       <FormTextField {...fieldProps} name="notes" label="Notes" multiline />
     </>
   );

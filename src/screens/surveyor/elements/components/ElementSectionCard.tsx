@@ -1,32 +1,29 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ElementDefinition } from '@/api';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { GroupHeader } from '@/components/ui/GroupHeader';
 import type { ElementValues } from '@/domain/captureForms';
-import { isElementAssessed } from '@/domain/completion';
+import type { ElementSection } from '@/domain/elementSections';
 import { describeElement, describePreviousGrade } from '@/domain/findingSummaries';
 
 import { ElementRow } from './ElementRow';
 import type { Autosave } from '../../records/autosave';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 
-interface ElementSectionProps {
-  title: string;
-  elements: ElementDefinition[];
+interface ElementSectionCardProps {
+  section: ElementSection;
   autosave: Autosave<ElementValues>;
   openKey: string | null;
   onToggleRow: (elementKey: string) => void;
 }
 
-export function ElementSection({
-  title,
-  elements,
+export function ElementSectionCard({
+  section: { title, elements, unassessedKeys },
   autosave,
   openKey,
   onToggleRow,
-}: ElementSectionProps): ReactElement {
+}: ElementSectionCardProps): ReactElement {
   const { survey } = useLoadedSurvey();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const openElement = elements.find(({ key }) => key === openKey);
@@ -35,13 +32,12 @@ export function ElementSection({
   const rows = elements.map((element) => {
     const finding = survey.elementFindings.find((record) => record.element === element.key);
     const previousGrade = survey.previousGrades.find((record) => record.element === element.key);
-    const history = previousGrade && describePreviousGrade(previousGrade);
+    const history = previousGrade ? describePreviousGrade(previousGrade) : '';
     const isOpen = element === openElement;
-    const closedSummary = finding ? describeElement(survey, finding) : (history ?? '');
-    const summary = isOpen ? (history ?? 'No earlier grade') : closedSummary;
+    const summary = finding && !isOpen ? describeElement(survey, finding) : history;
     return { element, finding, isOpen, summary };
   });
-  const assessedCount = rows.filter(({ finding }) => isElementAssessed(finding)).length;
+  const assessedCount = elements.length - unassessedKeys.length;
 
   function toggleSection(): void {
     setIsCollapsed(isExpanded);
