@@ -44,7 +44,7 @@ export function AddRoomDialog({ onAdded, onClose }: AddRoomDialogProps): ReactEl
       title="Add room"
       submitLabel="Save room"
       isDirty={formState.isDirty}
-      isBusy={save.isPending}
+      isBusy={formState.isSubmitting || save.isPending}
       error={save.error}
       onSubmit={handleSubmit((values) => save.mutate(values))}
       onClose={onClose}

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { type UseFormReturn, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '@/components/forms/FormFields';
@@ -33,6 +33,7 @@ export function ReviewStep({
   onSaved,
 }: ReviewStepProps): ReactElement {
   const { survey } = useLoadedSurvey();
+  const { isSubmitting } = useFormState({ control: form.control });
   const save = useRecordMutation(
     async (storage, caption: string) => {
       await ensureParentFinding(storage, survey, parentId);
@@ -77,7 +78,7 @@ export function ReviewStep({
           <Button
             label="Save photo"
             tone="success"
-            isBusy={save.isPending}
+            isBusy={isSubmitting || save.isPending}
             onPress={form.handleSubmit(({ caption }) => save.mutate(caption))}
             style={styles.button}
           />

@@ -71,17 +71,6 @@ export function RecordEditor<Input extends FieldValues, Output>({
   const draftPhotos = record ? [] : filterByParent(survey.photos, reference.id);
   const hasChanges = isDirty || hasOtherChanges || draftPhotos.length > 0;
 
-  usePreventRemove(
-    phase !== 'closing' && (hasChanges || onStepBack !== undefined),
-    onStepBack ?? (() => setPhase('confirming_discard')),
-  );
-
-  useEffect(() => {
-    if (phase === 'closing') {
-      navigation.goBack();
-    }
-  }, [navigation, phase]);
-
   function closeWithMessage(message: string): void {
     showMessage(message);
     setPhase('closing');
@@ -92,6 +81,24 @@ export function RecordEditor<Input extends FieldValues, Output>({
     (storage, id: string) => deleteRecord(storage, { entity: 'photo', surveyId: survey.id, id }),
     { onError: showError },
   );
+
+  usePreventRemove(phase !== 'closing' && (hasChanges || onStepBack !== undefined), () => {
+    // A save in progress closes the screen itself, and must keep its photos.
+    if (save.isPending) {
+      return;
+    }
+    if (onStepBack) {
+      onStepBack();
+    } else {
+      setPhase('confirming_discard');
+    }
+  });
+
+  useEffect(() => {
+    if (phase === 'closing') {
+      navigation.goBack();
+    }
+  }, [navigation, phase]);
 
   function discardChanges(): void {
     draftPhotos.forEach(({ id }) => photoDeletion.mutate(id));

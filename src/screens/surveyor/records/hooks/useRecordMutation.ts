@@ -1,4 +1,4 @@
-import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { notifyManager, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import { DEVICE_QUERY_KEY } from '@/hooks/surveyor/deviceQueries';
 import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
@@ -17,8 +17,10 @@ export function useRecordMutation<Variables = void>(
   ...[write, options]: Parameters<typeof useDeviceMutation<Variables>>
 ): UseMutationResult<unknown, Error, Variables> {
   const waitForRefresh = useWaitForRefresh();
-  return useDeviceMutation(
-    (storage, variables) => write(storage, variables).then(waitForRefresh),
-    options,
-  );
+  return useDeviceMutation(async (storage, variables) => {
+    await write(storage, variables);
+    await waitForRefresh();
+    // Observers receive the refreshed data in the next notification batch.
+    await new Promise<void>((resolve) => notifyManager.schedule(resolve));
+  }, options);
 }
