@@ -1,5 +1,7 @@
 import type { RowMessage } from '@/api';
 
+import { formatCount, joinDetails } from './formatting';
+
 // Excel reads a CSV file as UTF-8 only when it starts with this.
 const BYTE_ORDER_MARK = '\uFEFF';
 const FORMULA_PREFIX_PATTERN = /^[=+\-@\t\r]/;
@@ -11,6 +13,11 @@ function formatCsvCell(text: string): string {
 
 export function formatCsv(rows: string[][]): string {
   return BYTE_ORDER_MARK + rows.map((row) => `${row.map(formatCsvCell).join(',')}\r\n`).join('');
+}
+
+export function describeImportFile(fileName: string, rejectedRows: RowMessage[] = []): string {
+  const rowCount = rejectedRows.length;
+  return joinDetails(fileName, rowCount > 0 && `${formatCount(rowCount, 'row')} rejected`);
 }
 
 export function formatErrorReport(

@@ -54,6 +54,7 @@ export function ImportPreviewView<Report extends ImportReport>({
           {Boolean(importError) && (
             <Notice tone="error">{classifyError(importError).message}</Notice>
           )}
+          {report.mappingError !== null && <Notice tone="error">{report.mappingError}</Notice>}
           <MappingCard
             fields={format.fields}
             report={report}
@@ -63,7 +64,6 @@ export function ImportPreviewView<Report extends ImportReport>({
           >
             {optionFields}
           </MappingCard>
-          {report.mappingError !== null && <Notice tone="error">{report.mappingError}</Notice>}
           {report.notices.map((notice) => (
             <Notice key={notice} tone="warning">
               {notice}

@@ -7,7 +7,7 @@ import { AdminPage } from '@/components/layout/AdminPage';
 import { Badge } from '@/components/ui/Badge';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
-import { joinDetails } from '@/domain/formatting';
+import { joinDetails, splitAddress } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
 import type { AdminStackParams } from '@/screens/routes';
 
@@ -23,6 +23,7 @@ export function PropertyDetailScreen({
   const client = useApiClient();
   const query = useQuery(getPropertyOptions({ client, path: { id: route.params.propertyId } }));
   const property = query.data;
+  const address = property && splitAddress(property.address);
 
   function openSurvey(surveyId: string): void {
     navigation.navigate('SurveyReview', { surveyId });
@@ -30,8 +31,8 @@ export function PropertyDetailScreen({
 
   return (
     <AdminPage
-      title={property?.address ?? 'Property'}
-      subtitle={property && joinDetails(property.reference, property.postcode)}
+      title={address?.addressLine ?? 'Property'}
+      subtitle={property && joinDetails(address?.locality, property.postcode, property.reference)}
       badge={property?.deleted && <Badge label="Deleted" tone="error" />}
       backLink={{
         label: 'Back to Properties',

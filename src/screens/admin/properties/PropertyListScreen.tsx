@@ -54,7 +54,7 @@ export function PropertyListScreen({
     <EmptyView
       icon="home-city"
       title="No properties yet"
-      message="Import your stock list from a spreadsheet, or add homes one at a time."
+      message="Import a spreadsheet, or add homes one at a time."
       action={{ label: 'Import your stock list', variant: 'outlined', onPress: openImport }}
     />
   );

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildProperty, buildSurvey } from '@test/builders';
 import { buildPropertyImportReport, chooseFile } from '@test/importReports';
+import { pressButton } from '@test/pressButton';
 import { renderAdminScreen } from '@test/renderAdminScreen';
 import { ErrorReply, NETWORK_ERROR, type StubResponses } from '@test/stubApi';
 
@@ -43,10 +44,6 @@ function renderDetail(responses: StubResponses) {
       ...responses,
     },
   });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 describe('the list', () => {

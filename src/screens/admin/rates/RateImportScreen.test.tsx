@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRateImportReport, chooseFile } from '@test/importReports';
+import { pressButton } from '@test/pressButton';
 import { renderAdminScreen } from '@test/renderAdminScreen';
 import { ErrorReply, NETWORK_ERROR, type StubResponses } from '@test/stubApi';
 
@@ -33,16 +34,13 @@ async function renderPreview(responses: StubResponses = {}, byteCount?: number) 
   return result;
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 it('imports with the previewed adjustment', async () => {
   // The preset's FormData cannot return what was appended to it.
   const appendField = jest.spyOn(FormData.prototype, 'append');
   await renderPreview();
 
   fireEvent.changeText(await screen.findByLabelText('Contractor adjustment'), '−7,5');
+  await screen.findByRole('button', { name: 'Activate 1 rate', disabled: false });
   await pressButton('Activate 1 rate');
 
   await screen.findByText('1 rate activated');

@@ -10,7 +10,7 @@ export const IMPORT_TIMEOUT_MS = 300_000;
 
 type ColumnMapping = ImportReport['columnMapping'];
 
-export interface ImportSource {
+interface ImportSource {
   file: Blob;
   sheetName: string | undefined;
   columnMapping: string;

@@ -5,6 +5,7 @@ import { AdminPage } from '@/components/layout/AdminPage';
 import { Button } from '@/components/ui/Button';
 import type { PickedFile } from '@/core/device/sharedAdapters';
 import { formatCount } from '@/domain/formatting';
+import { describeImportFile } from '@/domain/importFiles';
 
 import { PropertyImportResult } from './PropertyImportResult';
 import { PropertyPreviewTables } from './PropertyPreviewTables';
@@ -46,7 +47,7 @@ export function PropertyImportPreview({
   return (
     <AdminPage
       title="Preview properties"
-      subtitle={file.name}
+      subtitle={describeImportFile(file.name, report?.rejectedRows)}
       actions={
         <>
           <Button

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import type { PickedFile } from '@/core/device/sharedAdapters';
 import { formatCount } from '@/domain/formatting';
+import { describeImportFile } from '@/domain/importFiles';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { RatePreviewTable } from './RatePreviewTable';
@@ -53,7 +54,7 @@ export function RateImportPreview({
   return (
     <AdminPage
       title="Preview rate set"
-      subtitle={file.name}
+      subtitle={describeImportFile(file.name, preview.query.data?.rejectedRows)}
       actions={
         <>
           <Button

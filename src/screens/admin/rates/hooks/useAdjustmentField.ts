@@ -4,7 +4,7 @@ import { parseAdjustmentPercent } from '@/domain/rateChanges';
 
 const DEBOUNCE_MS = 400;
 
-export interface AdjustmentField {
+interface AdjustmentField {
   text: string;
   setText: (text: string) => void;
   error: string | undefined;
@@ -18,14 +18,18 @@ export function useAdjustmentField(): AdjustmentField {
   const [appliedPercent, setAppliedPercent] = useState('0');
   const [isInvalid, setIsInvalid] = useState(false);
   const percent = parseAdjustmentPercent(text);
+  const isSettled = percent === null ? isInvalid : percent === appliedPercent && !isInvalid;
 
   useEffect(() => {
+    if (isSettled) {
+      return;
+    }
     const timer = setTimeout(() => {
       setIsInvalid(percent === null);
       setAppliedPercent((current) => percent ?? current);
     }, DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [percent]);
+  }, [isSettled, percent]);
 
   return {
     text,

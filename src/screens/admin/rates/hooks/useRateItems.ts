@@ -11,7 +11,7 @@ const querySchema = zListRateItemsQuery.extend({
   sort: zListRateItemsQuery.shape.sort.default('code'),
 });
 
-export interface RateItems {
+interface RateItems {
   list: ListControls<output<typeof querySchema>>;
   query: UseQueryResult<RateItemPage, unknown>;
 }
