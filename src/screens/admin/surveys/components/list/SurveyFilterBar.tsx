@@ -28,7 +28,7 @@ export function SurveyFilterBar({
 
   return (
     <>
-      <FilterBar searchLabel="Search by address, postcode or reference" search={search}>
+      <FilterBar searchLabel="Address, postcode or reference" search={search}>
         <FilterSelect
           label="Type"
           anyLabel="Any type"
