@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.core.database import match_any_id
+from gable.core.query_plans import enable_plan_reuse
 from gable.features.bulk_work.checks import check_all_found, check_survey_count
 from gable.features.bulk_work.schemas import MAX_BULK_SURVEYS, BulkAssignment, BulkAssignmentResult
 from gable.features.properties.filters import build_selection_conditions
@@ -41,6 +42,7 @@ async def assign_surveys(
         locked.where(has_open_survey).limit(MAX_BULK_SURVEYS)
     )
     properties = await session.scalars(locked.where(~has_open_survey))
+    await enable_plan_reuse(session)
     survey_ids = await insert_surveys(
         session, caller=caller, properties=properties.all(), assignment=assignment
     )
