@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Uuid
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Uuid, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gable.models.base import (
@@ -23,6 +23,9 @@ class Survey(Base):
         Index(None, "surveyor_id", "change_sequence"),
         Index(None, "org_id", "status", "completed_at"),
         Index(None, "org_id", "created_at"),
+        Index(None, "surveyor_id", "created_at"),
+        # Its keys repeat, so it is small, and a count reads it in place of the table.
+        Index(None, "org_id", "status", "type", postgresql_where=text("cancelled_at IS NULL")),
     )
 
     id: Mapped[PrimaryKey]

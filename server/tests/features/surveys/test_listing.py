@@ -107,7 +107,7 @@ async def test_search_matches_the_property_literally(admin_client, builder, sear
 async def test_list_omits_deleted_properties(admin_client, builder):
     await builder.create_survey(await builder.create_property(deleted=True), status="approved")
 
-    assert await list_survey_ids(admin_client) == []
+    assert (await admin_client.get("/surveys")).json() == {"items": [], "totalCount": 0}
 
 
 async def test_rejected_records_filter_includes_cancelled_surveys(admin_client, builder):

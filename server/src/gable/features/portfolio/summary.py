@@ -15,7 +15,8 @@ from gable.features.portfolio.schemas import (
     SetupProgress,
     StatusCount,
 )
-from gable.features.surveys.filters import SurveyFilter, build_survey_conditions
+from gable.features.surveys.counting import count_surveys_by_status
+from gable.features.surveys.filters import SurveyFilter
 from gable.models.accounts import User
 from gable.models.enums import Role, SurveyStatus
 from gable.models.portfolio import ConditionCount
@@ -31,20 +32,15 @@ async def get_summary(
 ) -> PortfolioSummary:
     return PortfolioSummary(
         coverage=await get_coverage(session, org_id=caller.org_id),
-        status_counts=await count_surveys_by_status(session, caller),
+        status_counts=await list_status_counts(session, caller),
         conditions=await list_grade_distributions(session, caller.org_id),
         repair_value=await get_repair_value(session, caller=caller, period=period),
         setup=await get_setup_progress(session, caller.org_id),
     )
 
 
-async def count_surveys_by_status(session: AsyncSession, caller: Caller) -> list[StatusCount]:
-    result = await session.execute(
-        select(Survey.status, func.count())
-        .where(*build_survey_conditions(caller, SurveyFilter()))
-        .group_by(Survey.status)
-    )
-    counts = {row[0]: row[1] for row in result}
+async def list_status_counts(session: AsyncSession, caller: Caller) -> list[StatusCount]:
+    counts = await count_surveys_by_status(session, caller=caller, survey_filter=SurveyFilter())
     return [
         StatusCount(status=status, survey_count=counts.get(status, 0)) for status in SurveyStatus
     ]

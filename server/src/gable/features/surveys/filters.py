@@ -34,6 +34,10 @@ class SurveyFilter(ApiModel):
     cancelled: bool = False
     has_rejected_records: bool = False
 
+    @property
+    def hides_deleted_properties(self) -> bool:
+        return not (self.cancelled or self.has_rejected_records or self.property_id)
+
 
 def build_open_condition() -> ColumnElement[bool]:
     return and_(Survey.status.in_(OPEN_STATUSES), Survey.cancelled_at.is_(None))
@@ -51,9 +55,19 @@ def build_survey_conditions(
     caller: Caller, survey_filter: SurveyFilter
 ) -> list[ColumnElement[bool]]:
     """Build the conditions on Survey, including the scope of `caller`. They require no join."""
+    conditions = build_filter_conditions(caller, survey_filter)
+    if survey_filter.hides_deleted_properties:
+        conditions.append(~match_property(Property.deleted.expression))
+    return conditions
+
+
+def build_filter_conditions(
+    caller: Caller, survey_filter: SurveyFilter
+) -> list[ColumnElement[bool]]:
+    """Build the same conditions as build_survey_conditions, but include deleted properties."""
     conditions = [
         build_survey_scope(caller),
-        *build_visibility_conditions(survey_filter),
+        *build_cancellation_conditions(survey_filter),
         *build_date_conditions(survey_filter),
     ]
     if survey_filter.search:
@@ -75,16 +89,11 @@ def build_survey_conditions(
     return conditions
 
 
-def build_visibility_conditions(survey_filter: SurveyFilter) -> list[ColumnElement[bool]]:
-    """Exclude cancelled surveys and deleted properties, unless `survey_filter` asks for them."""
+def build_cancellation_conditions(survey_filter: SurveyFilter) -> list[ColumnElement[bool]]:
     if survey_filter.cancelled:
         return [Survey.cancelled_at.is_not(None)]
     # A rejected record can be a hazard, so no cancellation or deletion hides it.
-    if survey_filter.has_rejected_records:
-        return []
-    if survey_filter.property_id:
-        return [Survey.cancelled_at.is_(None)]
-    return [Survey.cancelled_at.is_(None), ~match_property(Property.deleted.expression)]
+    return [] if survey_filter.has_rejected_records else [Survey.cancelled_at.is_(None)]
 
 
 def build_date_conditions(survey_filter: SurveyFilter) -> list[ColumnElement[bool]]:

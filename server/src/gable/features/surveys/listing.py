@@ -2,11 +2,12 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, func, select
+from sqlalchemy import Select, SQLColumnExpression, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.core.database import match_any_id
+from gable.features.surveys.counting import count_surveys_by_status
 from gable.features.surveys.filters import build_rejected_records_condition, build_survey_conditions
 from gable.features.surveys.schemas import SurveyListItem, SurveyListQuery, SurveySortKey
 from gable.models.accounts import User
@@ -35,10 +36,8 @@ async def list_surveys(
     survey_ids = await session.scalars(
         select_sorted_ids(query).where(*conditions).offset(query.offset).limit(query.page_size)
     )
-    return Page(
-        items=await load_list_items(session, survey_ids.all()),
-        total_count=await session.scalar(select(func.count()).where(*conditions)),
-    )
+    counts = await count_surveys_by_status(session, caller=caller, survey_filter=query)
+    return Page(items=await load_list_items(session, survey_ids.all()), total_count=counts.total())
 
 
 def select_sorted_ids(query: SurveyListQuery) -> Select[UUID]:

@@ -315,11 +315,24 @@ def upgrade() -> None:
         ["org_id", "status", "completed_at"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_surveys_org_id_status_type"),
+        "surveys",
+        ["org_id", "status", "type"],
+        unique=False,
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
     op.create_index(op.f("ix_surveys_property_id"), "surveys", ["property_id"], unique=False)
     op.create_index(
         op.f("ix_surveys_surveyor_id_change_sequence"),
         "surveys",
         ["surveyor_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_surveys_surveyor_id_created_at"),
+        "surveys",
+        ["surveyor_id", "created_at"],
         unique=False,
     )
     op.create_table(
@@ -814,8 +827,14 @@ def downgrade() -> None:
     op.drop_table("damp_findings")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_surveys_surveyor_id_created_at"), table_name="surveys")
     op.drop_index(op.f("ix_surveys_surveyor_id_change_sequence"), table_name="surveys")
     op.drop_index(op.f("ix_surveys_property_id"), table_name="surveys")
+    op.drop_index(
+        op.f("ix_surveys_org_id_status_type"),
+        table_name="surveys",
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
     op.drop_index(op.f("ix_surveys_org_id_status_completed_at"), table_name="surveys")
     op.drop_index(op.f("ix_surveys_org_id_created_at"), table_name="surveys")
     op.drop_table("surveys")
