@@ -97,11 +97,12 @@ def run_dev_server(
         )
         if demo_data:
             asyncio.run(populate_empty_database(settings))
+        print(f"API: http://localhost:{port}", flush=True)
         uvicorn.run(
             create_dev_app(settings),
             host=host,
             port=port,
-            access_log=False,
+            log_level="warning",
             timeout_graceful_shutdown=2,
         )
 
