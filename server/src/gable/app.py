@@ -14,7 +14,7 @@ from gable.features.events.router import message_documentation
 from gable.jobs import create_scheduler, run_scheduler
 from gable.mail.message import MailSender
 from gable.mail.smtp import create_smtp_sender
-from gable.web.body_limit import TooLargeResponseMiddleware
+from gable.web.body_limit import AnonymousUploadMiddleware, TooLargeResponseMiddleware
 from gable.web.error_responses import register_error_handlers
 from gable.web.request_logging import RequestLoggingMiddleware
 from gable.web.response_headers import ResponseHeadersMiddleware
@@ -55,6 +55,7 @@ def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
 
     # Each middleware wraps those added before it.
     register_error_handlers(app)
+    app.add_middleware(AnonymousUploadMiddleware)
     app.add_middleware(TooLargeResponseMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(ResponseHeadersMiddleware, settings=settings)

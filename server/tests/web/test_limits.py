@@ -1,7 +1,9 @@
 import pytest
 
 from gable.models.records import Photo
+from tests.event_sockets import get_token
 from tests.example_rows import dump_rows
+from tests.import_files import RATE_HEADER, build_csv, upload_rates
 from tests.photo_uploads import build_jpeg, upload_photo
 from tests.sync_ops import build_record_op, list_outcomes, push_ops
 
@@ -68,6 +70,28 @@ async def test_streamed_body_is_refused_at_its_limit(
 
     assert f"{limit_megabytes} MB" in response.json()["message"]
     assert body.read_megabyte_count <= limit_megabytes + 1
+
+
+@pytest.mark.parametrize(
+    ("path", "content_type"),
+    [(path, content_type) for _, path, content_type, limit in BODY_LIMITS if limit > 1],
+)
+async def test_upload_without_valid_token_is_refused_unread(anonymous_client, path, content_type):
+    body = CountingBody()
+    headers = {"Content-Type": content_type, "Authorization": "Bearer not-a-token"}
+
+    response = await anonymous_client.post(path, content=body, headers=headers)
+
+    assert (response.json()["code"], body.read_megabyte_count) == ("unauthenticated", 0)
+
+
+async def test_upload_with_cookie_is_read(anonymous_client, admin_client, settings):
+    cookie = f"gable_session={get_token(admin_client)}"
+    anonymous_client.headers.update({"Cookie": cookie, "Origin": settings.public_origin})
+
+    response = await upload_rates(anonymous_client, build_csv(RATE_HEADER, "1,Plaster,SM,12.50"))
+
+    assert response.json()["acceptedCount"] == 1
 
 
 async def test_oversized_request_does_not_run_handler_that_reads_no_body(admin_client):

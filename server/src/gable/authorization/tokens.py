@@ -36,11 +36,18 @@ async def issue_session_token(session: AsyncSession, *, user: User, settings: Se
     return jwt.encode(claims, load_signing_key(settings), SIGNING_ALGORITHM)
 
 
-async def authenticate_token(session: AsyncSession, *, token: str, settings: Settings) -> Caller:
+def decode_token(token: str, settings: Settings) -> dict[str, str] | None:
+    """Return the claims of `token`, or None unless SECRET_KEY signed it."""
     try:
-        claims = jwt.decode(token, load_signing_key(settings), [SIGNING_ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise build_unauthenticated_error() from error
+        return jwt.decode(token, load_signing_key(settings), [SIGNING_ALGORITHM])
+    except jwt.InvalidTokenError:
+        return None
+
+
+async def authenticate_token(session: AsyncSession, *, token: str, settings: Settings) -> Caller:
+    claims = decode_token(token, settings)
+    if claims is None:
+        raise build_unauthenticated_error()
 
     session_id = UUID(claims["sid"])
     current_time = get_current_time()

@@ -12,6 +12,7 @@ from starlette.middleware.errors import ServerErrorMiddleware
 from starlette.requests import ClientDisconnect
 from starlette.types import Scope
 
+from gable.authorization.tokens import build_unauthenticated_error
 from gable.core.errors import ApiError
 from gable.schemas.errors import ErrorResponse, build_field_errors
 
@@ -47,6 +48,8 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
 
 async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
     status = HTTPStatus(error.status_code)
+    if status == HTTPStatus.UNAUTHORIZED:
+        return await handle_api_error(request, build_unauthenticated_error())
     if status == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
         return build_too_large_response(request.scope)
     return build_error_response(

@@ -18,9 +18,7 @@ from gable.features.surveys.router import router as surveys_router
 from gable.features.sync.router import router as sync_router
 from gable.features.users.router import router as users_router
 from gable.schemas.errors import ErrorResponse
-from gable.web.body_limit import check_content_length
-
-DEFAULT_MAX_BODY_BYTES = 1_000_000
+from gable.web.body_limit import DEFAULT_MAX_BODY_BYTES, check_content_length
 
 # These authenticate route by route. Every other router requires a session.
 PUBLIC_ROUTERS = (auth_router, events_router, health_router)
