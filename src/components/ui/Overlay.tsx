@@ -13,16 +13,23 @@ interface OverlayProps {
   /** Called for Escape and Android's back button. */
   onClose: () => void;
   onBackdropPress?: () => void;
+  isBackdropVisible?: boolean;
   children: ReactNode;
 }
 
 /** A full-window modal layer. Unlike Paper's Portal, it traps focus and keeps React context. */
-export function Overlay({ label, onClose, onBackdropPress, children }: OverlayProps): ReactElement {
+export function Overlay({
+  label,
+  onClose,
+  onBackdropPress,
+  isBackdropVisible = true,
+  children,
+}: OverlayProps): ReactElement {
   const isNested = use(IsNestedContext);
   const content = (
     <SafeAreaProvider>
       <View
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        style={[StyleSheet.absoluteFill, isBackdropVisible && styles.backdrop]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onBackdropPress}
       />
