@@ -18,9 +18,11 @@ import { type UserAction, UserActionDialog } from './components/UserActionDialog
 import { buildUserColumns } from './components/userColumns';
 import { UserFilterBar } from './components/UserFilterBar';
 
+const querySchema = zListUsersQuery.extend({ sort: zListUsersQuery.shape.sort.default('name') });
+
 export function UserListScreen(): ReactElement {
   const client = useApiClient();
-  const list = useListParams(zListUsersQuery);
+  const list = useListParams(querySchema);
   const [isInviting, setIsInviting] = useState(false);
   const [action, setAction] = useState<UserAction | null>(null);
   const query = useQuery({

@@ -11,8 +11,7 @@ import { classifyError } from '@/core/transport/requestFailure';
 
 const zUserDetails = z.object({
   displayName: z.string().trim().pipe(zUserInvitation.shape.displayName),
-  // The server validates the format, because zod rejects some valid addresses.
-  email: z.string().trim().min(1),
+  email: z.string().trim().pipe(zUserInvitation.shape.email),
 });
 
 export type UserDetails = z.output<typeof zUserDetails>;
