@@ -14,6 +14,7 @@ class Property(Base):
         UniqueConstraint("org_id", "reference_key"),
         Index(None, "org_id", "reference"),
         Index(None, "org_id", "address"),
+        Index(None, "org_id", "last_stock_survey_at", postgresql_where=text("NOT deleted")),
         Index("ix_properties_deleted", "id", postgresql_where=text("deleted")),
         Index(
             None,

@@ -7,6 +7,7 @@ from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
+from gable.core.query_plans import enable_plan_reuse
 from gable.features.rates.parsing import ParsedRate, parse_rates
 from gable.features.rates.schemas import RateImportReport, RatePreviewRow
 from gable.models.rates import RateItem, RateSet
@@ -63,6 +64,7 @@ async def insert_rate_set(
     rate_set = RateSet(org_id=org_id, name=name, item_count=len(rates))
     session.add(rate_set)
     await session.flush()
+    await enable_plan_reuse(session)
     await session.execute(
         insert(RateItem),
         [

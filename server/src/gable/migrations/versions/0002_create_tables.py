@@ -136,6 +136,13 @@ def upgrade() -> None:
         op.f("ix_properties_org_id_address"), "properties", ["org_id", "address"], unique=False
     )
     op.create_index(
+        op.f("ix_properties_org_id_last_stock_survey_at"),
+        "properties",
+        ["org_id", "last_stock_survey_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT deleted"),
+    )
+    op.create_index(
         op.f("ix_properties_org_id_reference"), "properties", ["org_id", "reference"], unique=False
     )
     op.create_index(
@@ -852,6 +859,11 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_properties_org_id_reference"), table_name="properties")
+    op.drop_index(
+        op.f("ix_properties_org_id_last_stock_survey_at"),
+        table_name="properties",
+        postgresql_where=sa.text("NOT deleted"),
+    )
     op.drop_index(op.f("ix_properties_org_id_address"), table_name="properties")
     op.drop_index(
         "ix_properties_deleted", table_name="properties", postgresql_where=sa.text("deleted")
