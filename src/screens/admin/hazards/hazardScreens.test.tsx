@@ -1,11 +1,13 @@
-import { buildRecord, buildSurvey, RECORDED_AT } from '@test/builders';
-import { buildHazardCase, buildStep } from '@test/hazardCaseBuilders';
-import { renderAdminScreen } from '@test/renderAdminScreen';
-import { NETWORK_ERROR } from '@test/stubApi';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
 
 import type { HazardCaseDetail, HazardCaseOverview } from '@/api';
+import { buildRecord, buildSurvey, RECORDED_AT } from '@test/builders';
+import { buildHazardCase, buildStep } from '@test/hazardCaseBuilders';
+import { pressButton } from '@test/pressButton';
+import { renderAdminScreen } from '@test/renderAdminScreen';
+import { NETWORK_ERROR } from '@test/stubApi';
+
 
 import { EmergencyBanner } from './EmergencyBanner';
 import { hazardRoutes } from './routes';
@@ -14,11 +16,6 @@ import { SevereDampCard } from './SevereDampCard';
 const HAZARD_CASE = buildHazardCase();
 const CASE_PATH = `/hazard-cases/${HAZARD_CASE.id}`;
 const CLOSURE = { closedAt: RECORDED_AT, closedByName: 'Asha Admin', closingNote: 'Rewired' };
-
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons[buttons.length - 1]!);
-}
 
 describe('Hazards list', () => {
   function renderList(items: HazardCaseDetail[], params?: object) {
@@ -64,7 +61,8 @@ describe('hazard case', () => {
   async function submitClosingNote(note: string) {
     await pressButton('Close case');
     fireEvent.changeText(await screen.findByLabelText('Closing note'), note);
-    await pressButton('Close case');
+    const submitButton = screen.getAllByRole('button', { name: 'Close case' }).at(-1)!;
+    fireEvent.press(submitButton);
   }
 
   it.each([
