@@ -26,6 +26,7 @@ export function openSessionConnection(options: SessionConnectionOptions): OwnedS
   const client = dependencies.createApiClient(token);
   const updateListeners = new Set<() => void>();
   let isClosed = false;
+  let isSigningOut = false;
 
   function close(): void {
     isClosed = true;
@@ -42,14 +43,18 @@ export function openSessionConnection(options: SessionConnectionOptions): OwnedS
   function expireSession(failure: RequestFailure): void {
     if (!isClosed) {
       sessionStorage.deleteSession().catch((error) => logError('deleteSession', error));
-      endSession(failure);
+      // A request that overlaps a voluntary sign-out also gets a 401.
+      endSession(isSigningOut ? null : failure);
     }
   }
 
   async function signOut(): Promise<void> {
     if (token === null) {
+      isSigningOut = true;
       // Only the server can clear an HttpOnly cookie, so a failure leaves the user signed in.
-      await deleteSession({ client });
+      await deleteSession({ client }).finally(() => {
+        isSigningOut = false;
+      });
     }
     await sessionStorage.deleteSession();
     endSession(null);

@@ -204,6 +204,18 @@ describe('signOut', () => {
     expect(store.getState().status).toBe('signedOut');
   });
 
+  it('is not reported as an expiry when a concurrent request gets a 401', async () => {
+    const { store, connection } = await setUpSignedIn(
+      { 'DELETE /auth/session': () => new Promise(() => {}), 'GET /users': DEACTIVATED },
+      COOKIE_SESSION,
+    );
+    void connection.signOut();
+
+    await expect(listUsers({ client: connection.client })).rejects.toThrow();
+
+    expect(store.getState().status).toBe('signedOut');
+  });
+
   it('keeps a cookie session that the server has not ended', async () => {
     const { store, connection } = await setUpSignedIn(
       { 'DELETE /auth/session': NETWORK_ERROR },
