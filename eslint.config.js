@@ -89,4 +89,9 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { patterns: DEVICE_MODULES }],
     },
   },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, even when there are none.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import type { TestOrganisation } from '@test/real-server/testOrganisation';
+
 import { listAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import type { TestOrganisation } from '@test/real-server/testOrganisation';
 
 async function requestCode(page: Page, organisation: TestOrganisation, email: string) {
   const readCode = async () => (await organisation.listMail(email)).find(({ code }) => code)?.code;
