@@ -6,7 +6,7 @@ import { createApiClient } from '@/core/transport/apiClient';
 
 type LifecycleState = 'foreground' | 'background';
 
-export class FakeSocket {
+class FakeSocket {
   onopen: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
   onclose: ((event: { code: number }) => void) | null = null;

@@ -2,7 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import { type Client, createClient } from '@/api/client';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 interface ApiClientOptions {
   apiUrl: string;

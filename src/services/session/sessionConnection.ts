@@ -15,7 +15,7 @@ interface SessionConnectionOptions {
   onEnd(failure: RequestFailure | null): void;
 }
 
-export interface OwnedSessionConnection extends SessionConnection {
+interface OwnedSessionConnection extends SessionConnection {
   /** Closes the socket. Neither `onProfile` nor `onEnd` is called afterwards. */
   close(): void;
 }
