@@ -43,6 +43,7 @@ export function Pressable({
 }: PressableProps): ReactElement {
   const [isHovered, setIsHovered] = useState(false);
   const borderRadius = StyleSheet.flatten(style)?.borderRadius;
+  const layerStyle = [StyleSheet.absoluteFill, styles.stateLayer, { borderRadius }];
 
   function handleKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }): void {
     if (event.nativeEvent.key === ACTIVATION_KEYS[role] && !pressableProps.disabled) {
@@ -63,17 +64,9 @@ export function Pressable({
     >
       {({ pressed }) => (
         <>
+          {isHovered && hasHoverState && !pressableProps.disabled && <View style={layerStyle} />}
           {children}
-          {(pressed || (isHovered && hasHoverState)) && !pressableProps.disabled && (
-            <View
-              style={[
-                StyleSheet.absoluteFill,
-                styles.stateLayer,
-                pressed && styles.pressed,
-                { borderRadius },
-              ]}
-            />
-          )}
+          {pressed && <View style={[layerStyle, styles.pressed]} />}
         </>
       )}
     </NativePressable>
