@@ -2,10 +2,15 @@ from collections.abc import Iterable
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, func, literal, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 NOTIFICATION_CHANNEL = "gable_updates"
+SEND_NOTIFICATIONS = select(
+    func.pg_notify(
+        NOTIFICATION_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))).column_valued()
+    )
+)
 
 
 class UpdateTopic(StrEnum):
@@ -22,5 +27,4 @@ async def publish_update(
 ) -> None:
     """On commit, notify the administrators of `org_id` and each user in `user_ids`."""
     payloads = [f"{audience_id}:{topic}" for audience_id in {org_id, *user_ids}]
-    payload = func.unnest(literal(payloads, ARRAY(Text))).column_valued()
-    await session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, payload)))
+    await session.execute(SEND_NOTIFICATIONS, {"payloads": payloads})

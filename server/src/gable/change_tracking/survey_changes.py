@@ -1,44 +1,39 @@
 """Lock order, which prevents deadlocks: properties, surveys, then counters, each in id order."""
 
 from collections.abc import Collection, Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, Select, Update, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
-from gable.core.database import match_any_id
+from gable.core.id_parameters import match_id_parameter
 from gable.models.surveys import Survey
 from gable.models.sync import ChangeCounter
 
 
-async def lock_surveys(session: AsyncSession, *conditions: ColumnElement[bool]) -> Sequence[Survey]:
-    surveys = await session.scalars(
+def build_lock_statement(*conditions: ColumnElement[bool]) -> Select[Survey]:
+    return (
         select(Survey)
         .where(*conditions)
         .order_by(Survey.id)
         .with_for_update(of=Survey, key_share=True)
         .execution_options(populate_existing=True)
     )
-    return surveys.all()
 
 
-async def mark_surveys_changed(
-    session: AsyncSession, *, org_id: UUID, survey_ids: Collection[UUID]
-) -> None:
-    """Give each locked survey in `survey_ids` a new change_sequence. Call once per transaction.
+async def lock_surveys(session: AsyncSession, *conditions: ColumnElement[bool]) -> Sequence[Survey]:
+    return (await session.scalars(build_lock_statement(*conditions))).all()
 
-    The assignee's counter stays locked until commit, so sequences become visible in order and a
-    pull cursor cannot skip one. Each survey gets a distinct value, so a page can end anywhere.
-    """
-    if not survey_ids:
-        return
 
+@cache
+def build_sequence_update() -> Update:
     row_number = func.row_number().over(partition_by=Survey.surveyor_id)
     changed = (
         select(Survey.id, Survey.surveyor_id, row_number.label("row_number"))
-        .where(match_any_id(Survey.id, survey_ids))
+        .where(match_id_parameter(Survey.id, "survey_ids"))
         .cte("changed")
     )
     increment = insert(ChangeCounter).from_select(
@@ -55,7 +50,7 @@ async def mark_surveys_changed(
         .returning(ChangeCounter.surveyor_id, ChangeCounter.value)
         .cte("counters")
     )
-    surveyor_ids = await session.scalars(
+    return (
         update(Survey)
         .where(Survey.id == changed.c.id, changed.c.surveyor_id == counters.c.surveyor_id)
         .values(
@@ -66,4 +61,18 @@ async def mark_surveys_changed(
         .returning(Survey.surveyor_id)
         .execution_options(synchronize_session=False)
     )
+
+
+async def mark_surveys_changed(
+    session: AsyncSession, *, org_id: UUID, survey_ids: Collection[UUID]
+) -> None:
+    """Give each locked survey in `survey_ids` a new change_sequence. Call once per transaction.
+
+    The assignee's counter stays locked until commit, so sequences become visible in order and a
+    pull cursor cannot skip one. Each survey gets a distinct value, so a page can end anywhere.
+    """
+    if not survey_ids:
+        return
+
+    surveyor_ids = await session.scalars(build_sequence_update(), {"survey_ids": list(survey_ids)})
     await publish_update(session, topic=UpdateTopic.SURVEYS, org_id=org_id, user_ids=surveyor_ids)

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, select
+from sqlalchemy import Result, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
@@ -77,12 +77,11 @@ async def load_records(
     )
     if not include_deleted:
         statement = statement.where(~model.deleted)
-    return await group_rows_by_survey(session, statement)
+    return group_rows_by_survey(await session.execute(statement))
 
 
 async def load_previous_grades(session: AsyncSession, surveys: Sequence[Survey]) -> GroupedRows:
-    return await group_rows_by_survey(
-        session,
+    result = await session.execute(
         select(
             Survey.id.label("survey_id"),
             ElementCondition.element,
@@ -94,12 +93,12 @@ async def load_previous_grades(session: AsyncSession, surveys: Sequence[Survey])
             match_any_id(Survey.id, (survey.id for survey in surveys)),
             Survey.type == SurveyType.STOCK_CONDITION,
             Survey.status != SurveyStatus.APPROVED,
-        ),
+        )
     )
+    return group_rows_by_survey(result)
 
 
-async def group_rows_by_survey(session: AsyncSession, statement: Executable) -> GroupedRows:
-    result = await session.execute(statement)
+def group_rows_by_survey(result: Result[*tuple[Any, ...]]) -> GroupedRows:
     column_names = list(map(str, result.keys()))
     rows_by_survey: GroupedRows = defaultdict(list)
     for row in result.all():

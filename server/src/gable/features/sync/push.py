@@ -7,6 +7,7 @@ from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_not_found_error
 from gable.change_tracking.survey_changes import mark_surveys_changed
 from gable.change_tracking.survey_history import append_survey_events
+from gable.core.query_plans import enable_plan_reuse
 from gable.features.hazard_cases.emergency_mail import enqueue_emergency_mail
 from gable.features.hazard_cases.finding_changes import FindingChange, list_finding_changes
 from gable.features.hazard_cases.updates import update_hazard_cases
@@ -17,7 +18,8 @@ from gable.features.sync.op_errors import (
     SurveyReassignedError,
 )
 from gable.features.sync.op_parsing import InvalidOp, parse_op
-from gable.features.sync.push_state import PushState, RecordRow, get_survey_id, load_push_state
+from gable.features.sync.push_reads import load_push_state
+from gable.features.sync.push_state import PushState, RecordRow, get_survey_id
 from gable.features.sync.push_writes import update_surveys, upsert_records
 from gable.features.sync.record_ops import apply_record_op
 from gable.features.sync.rejected_records import clear_rejected_records, report_rejected_records
@@ -32,6 +34,7 @@ async def push_ops(
 ) -> list[OpResult]:
     ops = [parse_op(raw_op) for raw_op in raw_ops]
     valid_ops = [op for op in ops if not isinstance(op, InvalidOp)]
+    await enable_plan_reuse(session)
     state = await load_push_state(session, caller=caller, ops=valid_ops)
     previous_findings = index_safety_findings(state)
     results = [apply_op(state, op) for op in ops]
@@ -98,7 +101,10 @@ async def save_push_state(
     await update_surveys(session, [state.surveys[survey_id] for survey_id in survey_ids])
     await append_survey_events(session, actor_id=caller.user_id, events=state.events)
     await clear_rejected_records(
-        session, caller=caller, record_ids=[op.entity_id for op in state.applied_ops]
+        session,
+        caller=caller,
+        survey_ids=survey_ids,
+        record_ids=[op.entity_id for op in state.applied_ops],
     )
     await report_rejected_records(session, caller=caller, ops=state.undeliverable_ops)
     case_ids = await update_hazard_cases(session, org_id=caller.org_id, changes=finding_changes)

@@ -1,10 +1,12 @@
 """Writes the outcome of a push with one statement for each table."""
 
 from collections.abc import Collection
+from functools import cache
 from typing import Any
 
-from sqlalchemy import update
-from sqlalchemy.dialects.postgresql import insert
+from pydantic_core import to_json
+from sqlalchemy import JSON, Text, bindparam, cast, func, literal_column, select, update
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.features.sync.push_state import RecordRowsByEntity, SurveyState
@@ -26,21 +28,27 @@ PUSHED_SURVEY_FIELDS = (
 )
 
 
+@cache
+def build_upsert(entity: RecordEntity, column_names: tuple[str, ...]) -> Insert:
+    """Build an upsert of the JSON array `:rows`, which is faster than binding each value."""
+    model = RECORD_MODELS[entity]
+    rows = func.json_populate_recordset(
+        literal_column(f"NULL::{model.__tablename__}"), cast(bindparam("rows", type_=Text), JSON)
+    ).table_valued(*column_names)
+    statement = insert(model).from_select(column_names, select(rows))
+    return statement.on_conflict_do_update(
+        index_elements=[model.id],
+        set_={name: statement.excluded[name] for name in column_names},
+        where=model.survey_id == statement.excluded.survey_id,
+    )
+
+
 async def upsert_records(session: AsyncSession, changed_records: RecordRowsByEntity) -> None:
     connection = await session.connection()
-    for entity, model in RECORD_MODELS.items():
-        rows = list(changed_records[entity].values())
-        if not rows:
-            continue
-        statement = insert(model)
-        await connection.execute(
-            statement.on_conflict_do_update(
-                index_elements=[model.id],
-                set_={name: statement.excluded[name] for name in rows[0]},
-                where=model.survey_id == statement.excluded.survey_id,
-            ),
-            rows,
-        )
+    for entity in RECORD_MODELS:
+        if rows := list(changed_records[entity].values()):
+            statement = build_upsert(entity, tuple(rows[0]))
+            await connection.execute(statement, {"rows": to_json(rows).decode()})
 
 
 def build_survey_row(survey: SurveyState) -> dict[str, Any]:
