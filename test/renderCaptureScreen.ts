@@ -9,7 +9,7 @@ import { getLocalSurvey } from '@/services/survey-records/surveyQueries';
 import { renderSurveyorApp, type SurveyorDevice } from './renderSurveyorApp';
 import { createDeviceWithSurvey, pressButton } from './surveyorActions';
 
-export interface CaptureScreenOptions {
+interface CaptureScreenOptions {
   survey?: Partial<SurveyDetail>;
   /** Runs before the first sync. It may return more route parameters. */
   arrange?: (context: SurveyorDevice & { surveyId: string }) => object | void;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, pressTile, renderCaptureScreen } from '@test/renderCaptureScreen';
 import { pressButton } from '@test/surveyorActions';
@@ -46,7 +46,8 @@ it('check 5: keeps a saved line at its copied rate after a new rate set is activ
   await screen.findByText('Synced');
 
   await pressButton(/£42\.50/);
-  await pressButton('Increase by 1');
+  const increaseButton = await screen.findByRole('button', { name: 'Increase by 1' });
+  await act(async () => fireEvent.press(increaseButton));
   expect(await screen.findByText('4.4 m² × £12.50')).toBeVisible();
 });
 
@@ -124,7 +125,7 @@ it('offers to download rates that failed to arrive', async () => {
   await screen.findByText("Can't reach the server");
 
   network.faults.clear();
-  await pressButton('Download rates');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Download rates' })));
 
   expect(await screen.findByLabelText('Search rates')).toBeVisible();
 });

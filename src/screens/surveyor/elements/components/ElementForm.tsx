@@ -70,9 +70,7 @@ export function ElementForm({ element, finding, autosave }: ElementFormProps): R
         disabled={isReadOnly}
         onChange={(value) => form.saveEdit({ grade: value, notPresent: false })}
       />
-      {notPresent ? (
-        <NotPresentNotice elementKey={element.key} findingId={findingId} />
-      ) : (
+      {!notPresent && (
         <LifeFields
           form={form}
           suggestedLife={grade === null ? undefined : element.suggestedLifeByGrade[grade]}
@@ -80,6 +78,7 @@ export function ElementForm({ element, finding, autosave }: ElementFormProps): R
       )}
       <AutosaveTextField form={form} name="notes" label="Notes" multiline />
       <PhotoField parentType="element" parentId={findingId} subject={element.label} isLabelHidden />
+      {notPresent && <NotPresentNotice elementKey={element.key} findingId={findingId} />}
       <LinkedRecords
         parentType="element"
         parentId={findingId}
