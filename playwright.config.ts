@@ -1,12 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import {
-  API_PORT,
-  API_URL,
-  findChromium,
-  PREVIEW_PORT,
-  PREVIEW_URL,
-} from './e2e/support/environment';
+import { API_URL, findChromium } from './e2e/support/environment';
+import { buildWebServers } from './e2e/support/webServers';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -28,17 +23,5 @@ export default defineConfig({
       args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
     },
   },
-  webServer: [
-    {
-      command: 'poetry -C server run python -m dev --temporary --no-demo-data',
-      env: { API_HOST: '127.0.0.1', API_PORT, PUBLIC_URL: API_URL, WEB_DIRECTORY: '../dist/web' },
-      url: `${API_URL}/health`,
-      // The server drops its temporary database on SIGTERM.
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
-    },
-    {
-      command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
-      url: PREVIEW_URL,
-    },
-  ],
+  webServer: buildWebServers({ hasDemoData: false }),
 });

@@ -44,6 +44,16 @@ function seedSessionStorage(items: Record<string, string>) {
   }
 }
 
+/** Opens the dev entry point at phone size, signed in with `session`. */
+export async function openPreviewPage(openPage: Fixtures['openPage'], session: TestSession) {
+  const page = await openPage({ baseURL: PREVIEW_URL, viewport: { width: 390, height: 844 } });
+  await page.addInitScript(seedSessionStorage, {
+    'gable.dev.apiUrl': API_URL,
+    'gable.session': JSON.stringify(session),
+  });
+  return page;
+}
+
 /** Every page starts blank. `page` is the production web build, signed out. */
 export const test = baseTest.extend<Fixtures>({
   organisation: async ({}, provide) => provide(await TestOrganisation.create(API_URL)),
@@ -72,14 +82,8 @@ export const test = baseTest.extend<Fixtures>({
   adminPage: async ({ organisation, openPage }, provide) =>
     provide(await openPage(buildCookieSession(organisation.admin))),
 
-  surveyorPage: async ({ organisation, openPage }, provide) => {
-    const page = await openPage({ baseURL: PREVIEW_URL, viewport: { width: 390, height: 844 } });
-    await page.addInitScript(seedSessionStorage, {
-      'gable.dev.apiUrl': API_URL,
-      'gable.session': JSON.stringify(organisation.surveyor),
-    });
-    await provide(page);
-  },
+  surveyorPage: async ({ organisation, openPage }, provide) =>
+    provide(await openPreviewPage(openPage, organisation.surveyor)),
 });
 
 export { expect };
