@@ -15,12 +15,13 @@ async function downloadRateSet(context: SyncContext, id: string): Promise<void> 
   if (storedSets.some((rateSet) => rateSet.id === id)) {
     return;
   }
-  syncStore.setState({ phase: 'downloading_rates' });
+  syncStore.setState({ phase: 'downloading_rates', rateDownloadByteCount: 0 });
   const { data } = await listRateItems({
     client,
     signal,
     path: { id },
     timeout: DOWNLOAD_TIMEOUT_MS,
+    onDownloadProgress: ({ loaded }) => syncStore.setState({ rateDownloadByteCount: loaded }),
   });
   await storage.database.runTransaction((connection) =>
     insertRateSet(connection, data.rateSet, data.items),

@@ -9,6 +9,8 @@ export interface SyncActivity {
   phase: 'idle' | 'pushing' | 'pulling' | 'downloading_rates';
   /** Surveys stored so far, during a pull of several pages. */
   pullProgress: TransferProgress | null;
+  /** Bytes received so far in `downloading_rates`. A compressed response has no known total. */
+  rateDownloadByteCount: number;
   /** Null when no photo is uploading. Uploads run alongside any phase. */
   uploadProgress: TransferProgress | null;
   uploadingPhotoIds: string[];
@@ -22,6 +24,7 @@ export function createSyncStore(): SyncStore {
   return createStore<SyncActivity>(() => ({
     phase: 'idle',
     pullProgress: null,
+    rateDownloadByteCount: 0,
     uploadProgress: null,
     uploadingPhotoIds: [],
     failureMessage: null,
