@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import type { RenewalForecast } from '@/api';
@@ -48,7 +49,7 @@ export function ForecastView({ forecast, onEditCosts }: ForecastViewProps): Reac
       <Card
         title="30-year forecast"
         trailing={
-          <Row wrap style={{ flexShrink: 1 }}>
+          <Row wrap style={styles.filters}>
             <FilterSelect
               label="Element"
               anyLabel="All elements"
@@ -75,3 +76,5 @@ export function ForecastView({ forecast, onEditCosts }: ForecastViewProps): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({ filters: { flexShrink: 1 } });
