@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -29,6 +30,8 @@ def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        # Otherwise each full collection scans every imported object, which takes over 100 ms.
+        gc.freeze()
         async with (
             run_scheduler(scheduler),
             listen_for_updates(settings.database_url, update_broker),
