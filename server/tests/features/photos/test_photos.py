@@ -4,6 +4,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from gable.features.photos.storage import get_photo_path
 from gable.models.records import Photo
 from tests.photo_uploads import build_jpeg, upload_photo
 
@@ -45,6 +46,22 @@ async def test_thumbnail_is_reduced(surveyor_client, photo):
     thumbnail = await download_photo(surveyor_client, response, size="thumbnail")
 
     assert Image.open(BytesIO(thumbnail.content)).size == (320, 240)
+
+
+async def test_download_names_a_missing_file(surveyor_client, settings, photo):
+    upload_response = await upload_photo(surveyor_client, photo, build_jpeg())
+    get_photo_path(settings.photo_directory, upload_response.json()["remoteKey"]).unlink()
+
+    response = await download_photo(surveyor_client, upload_response)
+
+    assert (response.status_code, response.json()["code"]) == (404, "photo_file_missing")
+
+
+async def test_deleted_photo_is_not_served(builder, surveyor_client, photo):
+    upload_response = await upload_photo(surveyor_client, photo, build_jpeg())
+    await builder.update_row(photo, deleted=True)
+
+    assert (await download_photo(surveyor_client, upload_response)).status_code == 404
 
 
 async def test_former_assignee_can_upload_own_photo(builder, surveyor, surveyor_client):

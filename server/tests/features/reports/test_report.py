@@ -1,15 +1,13 @@
 import re
 from decimal import Decimal
 from html import unescape
-from io import BytesIO
 from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
-from PIL import Image
 
 from gable.core.errors import UnavailableError
-from gable.features.photos.storage import store_photo
+from gable.features.photos.storage import get_photo_path, store_photo
 from gable.features.reports.pdf_rendering import render_pdf
 from gable.models.records import (
     DampFinding,
@@ -19,6 +17,7 @@ from gable.models.records import (
     Photo,
     RepairLine,
 )
+from tests.photo_uploads import build_jpeg
 
 USER_TEXT = "<b>Tŷ Gŵyr</b> & 50% a_b {{ 7 * 7 }} 🏠"
 
@@ -30,10 +29,8 @@ async def survey(builder):
 
 @pytest.fixture
 async def uploaded_photo(builder, settings, survey):
-    jpeg = BytesIO()
-    Image.new("RGB", (1600, 1200), "grey").save(jpeg, "JPEG")
     remote_key = await store_photo(
-        settings.photo_directory, photo_id=uuid4(), jpeg_bytes=jpeg.getvalue()
+        settings.photo_directory, photo_id=uuid4(), jpeg_bytes=build_jpeg((1600, 1200))
     )
     return await builder.create_record(Photo, survey, remote_key=remote_key)
 
@@ -141,6 +138,18 @@ async def test_photo_without_bytes_is_labelled_under_its_finding(admin_client, b
     text = await get_report_text(admin_client, survey)
 
     assert "Exposed cable Photo not yet received" in text
+
+
+async def test_missing_photo_file_is_unavailable(admin_client, settings, survey, uploaded_photo):
+    get_photo_path(settings.photo_directory, uploaded_photo.remote_key).unlink()
+
+    assert "Photo unavailable" in await get_report_text(admin_client, survey)
+
+
+async def test_corrupt_photo_file_is_unavailable(admin_client, settings, survey, uploaded_photo):
+    get_photo_path(settings.photo_directory, uploaded_photo.remote_key).write_bytes(b"")
+
+    assert "Photo unavailable" in await get_report_text(admin_client, survey)
 
 
 async def test_photo_of_a_missing_parent_is_a_general_photo(admin_client, builder, survey):

@@ -8,7 +8,6 @@ from gable.authorization.dependencies import AuthenticatedCaller, SurveyorCaller
 from gable.core.dependencies import AppSessionFactory, AppSettings, DatabaseSession
 from gable.features.photos import service
 from gable.features.photos.schemas import PhotoSize, PhotoUploadForm, PhotoUploadResult
-from gable.features.photos.storage import read_photo
 from gable.schemas.files import describe_file_response
 
 MULTIPART_OVERHEAD_BYTES = 10_000
@@ -54,7 +53,7 @@ async def get_photo(
 ) -> Response:
     await service.check_photo_access(session, caller=caller, remote_key=key)
     return Response(
-        await read_photo(settings.photo_directory, remote_key=key, size=size),
+        await service.load_photo(settings.photo_directory, remote_key=key, size=size),
         media_type="image/jpeg",
         headers={"Cache-Control": "private, max-age=86400", "Vary": "Authorization, Cookie"},
     )

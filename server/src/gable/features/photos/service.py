@@ -9,8 +9,8 @@ from gable.authorization.survey_scope import build_survey_scope
 from gable.change_tracking.survey_changes import lock_surveys, mark_surveys_changed
 from gable.core.database import SessionFactory
 from gable.core.errors import InvalidInputError, NotFoundError, TooLargeError, UnavailableError
-from gable.features.photos.schemas import PhotoUploadForm
-from gable.features.photos.storage import store_photo
+from gable.features.photos.schemas import PhotoSize, PhotoUploadForm
+from gable.features.photos.storage import read_photo, store_photo
 from gable.models.records import Photo
 from gable.models.surveys import Survey
 
@@ -63,7 +63,17 @@ async def check_photo_access(session: AsyncSession, *, caller: Caller, remote_ke
     photo_id = await session.scalar(
         select(Photo.id)
         .join(Survey)
-        .where(Photo.remote_key == remote_key, build_survey_scope(caller))
+        .where(Photo.remote_key == remote_key, ~Photo.deleted, build_survey_scope(caller))
     )
     if photo_id is None:
         raise build_photo_not_found_error()
+
+
+async def load_photo(photo_directory: Path, *, remote_key: str, size: PhotoSize) -> bytes:
+    try:
+        return await read_photo(photo_directory, remote_key=remote_key, size=size)
+    except FileNotFoundError as error:
+        logger.error("PHOTO_DIRECTORY has no %s file for remote_key %s", size, remote_key)
+        raise NotFoundError(
+            "photo_file_missing", "This photo's file is missing from the server's storage."
+        ) from error

@@ -1,12 +1,14 @@
 """Embeds photos and fonts, because expo-print on iOS loads no external resource."""
 
+import logging
 from base64 import b64encode
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
-from functools import cache
+from functools import cache, partial
 from importlib.resources import files
 from pathlib import Path
 
+from gable.core.errors import InvalidInputError
 from gable.features.photos.images import resize_jpeg
 from gable.features.photos.storage import get_photo_path
 from gable.schemas.records import PhotoRecord
@@ -15,6 +17,8 @@ from gable.schemas.records import PhotoRecord
 PHOTO_LONG_EDGE = 560
 PHOTO_QUALITY = 70
 RESIZE_THREAD_COUNT = 4
+
+logger = logging.getLogger(__name__)
 
 
 def build_data_url(media_type: str, content: bytes) -> str:
@@ -27,14 +31,19 @@ def load_font_url(file_name: str) -> str:
     return build_data_url("font/ttf", font_file.read_bytes())
 
 
-def load_photo_urls(photo_directory: Path, photos: Sequence[PhotoRecord]) -> dict[str, str]:
-    """Map the remote_key of each uploaded photo to a reduced copy."""
-
-    def load_photo_url(remote_key: str) -> str:
+def load_photo_url(photo_directory: Path, remote_key: str) -> str | None:
+    """Return a reduced copy of the photo, or None if its file is missing or corrupt."""
+    try:
         original = get_photo_path(photo_directory, remote_key).read_bytes()
         reduced = resize_jpeg(original, long_edge=PHOTO_LONG_EDGE, quality=PHOTO_QUALITY)
-        return build_data_url("image/jpeg", reduced)
+    except (OSError, InvalidInputError):
+        logger.exception("The file of remote_key %s is unreadable", remote_key)
+        return None
+    return build_data_url("image/jpeg", reduced)
 
+
+def load_photo_urls(photo_directory: Path, photos: Sequence[PhotoRecord]) -> dict[str, str | None]:
     remote_keys = [photo.remote_key for photo in photos if photo.remote_key]
     with ThreadPoolExecutor(RESIZE_THREAD_COUNT) as executor:
-        return dict(zip(remote_keys, executor.map(load_photo_url, remote_keys), strict=True))
+        urls = executor.map(partial(load_photo_url, photo_directory), remote_keys)
+        return dict(zip(remote_keys, urls, strict=True))

@@ -28,10 +28,12 @@
 
 {% macro render_photo(photo, names_parent=false) %}
 <figure>
-  {% if photo.remote_key %}
+  {% if not photo.remote_key %}
+  <p class="photo-placeholder">Photo not yet received</p>
+  {% elif photo_urls[photo.remote_key] %}
   <img src="{{ photo_urls[photo.remote_key] }}" alt="{{ photo.caption }}">
   {% else %}
-  <p class="pending-photo">Photo not yet received</p>
+  <p class="photo-placeholder">Photo unavailable</p>
   {% endif %}
   <figcaption>
     <p>

@@ -1,4 +1,4 @@
-/* Layout uses fixed tables, which WeasyPrint and the phones' web views all paginate. */
+/* Layout uses fixed tables, which WeasyPrint and the iOS and Android web views all paginate. */
 html {
   font: 9pt/1.4 "Report Sans", sans-serif;
   color: #2c3e50;
@@ -80,12 +80,12 @@ h3 { margin-bottom: 1.5mm; font-size: 9.5pt; break-after: avoid; bookmark-level:
 .photos td { padding: 0 0 2mm; border-top: none; }
 .gallery td { padding-top: 2.5mm; border-top: 0.25mm solid #dfe3e9; }
 figure { display: inline-block; width: 57mm; margin-left: 2mm; vertical-align: top; }
-figure img, .pending-photo { display: block; width: 57mm; height: 42.75mm; border-radius: 1.5mm; background: #f0f4f7; }
+figure img, .photo-placeholder { display: block; width: 57mm; height: 42.75mm; border-radius: 1.5mm; background: #f0f4f7; }
 figure img { object-fit: contain; }
 .cover figure { display: block; width: 82mm; margin: 0; }
-.cover img { width: 82mm; height: 61.5mm; }
+.cover img, .cover .photo-placeholder { width: 82mm; height: 61.5mm; line-height: 61.5mm; }
 figcaption { margin-top: 1mm; font-size: 8pt; line-height: 1.3; }
-.pending-photo { line-height: 42.75mm; text-align: center; color: #657172; }
+.photo-placeholder { line-height: 42.75mm; text-align: center; color: #657172; }
 
 .badge {
   padding: 0.6mm 1.6mm;
