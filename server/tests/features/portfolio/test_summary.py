@@ -57,8 +57,8 @@ async def test_status_counts_omit_a_cancelled_survey(admin_client, builder):
     assert await get_status_counts(admin_client) == {}
 
 
-async def test_status_counts_omit_a_deleted_property(admin_client, builder):
-    await builder.create_survey(await builder.create_property(deleted=True), status="completed")
+async def test_status_counts_omit_an_approved_survey_of_a_deleted_property(admin_client, builder):
+    await builder.create_survey(await builder.create_property(deleted=True), status="approved")
 
     assert await get_status_counts(admin_client) == {}
 

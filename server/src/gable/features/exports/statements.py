@@ -12,7 +12,7 @@ from gable.features.hazard_cases.queries import build_case_conditions
 from gable.features.hazard_cases.schemas import HazardCaseFilter
 from gable.features.hazard_cases.summaries import CASE_ORDER, CASES_WITH_PROPERTIES
 from gable.features.properties.filters import PropertyFilter, build_property_conditions
-from gable.features.surveys.filters import SurveyFilter, build_survey_conditions
+from gable.features.surveys.filters import SurveyFilter, build_reporting_conditions
 from gable.models.accounts import User
 from gable.models.enums import SurveyStatus
 from gable.models.hazard_cases import HazardCase
@@ -29,7 +29,7 @@ def select_from_surveys(
         .select_from(Property)
         .join(Survey, Survey.property_id == Property.id)
         # Property.org_id lets the (org_id, reference) index return the first rows without a sort.
-        .where(Property.org_id == caller.org_id, *build_survey_conditions(caller, survey_filter))
+        .where(Property.org_id == caller.org_id, *build_reporting_conditions(caller, survey_filter))
         .order_by(Property.reference, Survey.created_at, Survey.id)
     )
 

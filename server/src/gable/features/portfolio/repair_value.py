@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gable.authorization.caller import Caller
 from gable.core.clock import get_current_time, get_uk_date
 from gable.features.portfolio.schemas import PriorityValue, RepairPeriod, RepairValue
-from gable.features.surveys.filters import SurveyFilter, build_survey_conditions
+from gable.features.surveys.filters import SurveyFilter, build_reporting_conditions
 from gable.models.enums import SurveyStatus
 from gable.models.surveys import PRIORITY_TOTAL_COLUMNS, Survey
 
@@ -40,7 +40,7 @@ async def get_repair_value(
         select(
             func.sum(Survey.repair_total_pence).filter(Survey.status == SurveyStatus.COMPLETED),
             *(func.sum(column) for column in PRIORITY_TOTAL_COLUMNS.values()),
-        ).where(*build_survey_conditions(caller, survey_filter))
+        ).where(*build_reporting_conditions(caller, survey_filter))
     )
     awaiting_review_pence, *priority_totals = (int(total or 0) for total in result.one())
     return RepairValue(

@@ -4,9 +4,12 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
-from gable.features.surveys.filters import SurveyFilter, build_filter_conditions, match_property
+from gable.features.surveys.filters import (
+    SurveyFilter,
+    build_archived_condition,
+    build_filter_conditions,
+)
 from gable.models.enums import SurveyStatus
-from gable.models.properties import Property
 from gable.models.surveys import Survey
 
 
@@ -22,6 +25,6 @@ async def count_surveys_by_status(
     counts = Counter(dict((await session.execute(statement)).all()))
     # Subtracting the few deleted properties' surveys avoids reading every survey's property_id.
     if survey_filter.hides_deleted_properties:
-        hidden = await session.execute(statement.where(match_property(Property.deleted.expression)))
+        hidden = await session.execute(statement.where(build_archived_condition()))
         counts.subtract(dict(hidden.all()))
     return counts

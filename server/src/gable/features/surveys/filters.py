@@ -51,10 +51,26 @@ def match_property(*conditions: ColumnElement[bool]) -> Exists:
     return exists().where(Property.id == Survey.property_id, *conditions).correlate(Survey)
 
 
+def build_archived_condition() -> Exists:
+    """Match the approved surveys of deleted properties. Any other survey still needs an action."""
+    # With the status inside the subquery, its negation is still planned as an anti-join.
+    return match_property(Property.deleted.expression, Survey.status == SurveyStatus.APPROVED)
+
+
 def build_survey_conditions(
     caller: Caller, survey_filter: SurveyFilter
 ) -> list[ColumnElement[bool]]:
     """Build the conditions on Survey, including the scope of `caller`. They require no join."""
+    conditions = build_filter_conditions(caller, survey_filter)
+    if survey_filter.hides_deleted_properties:
+        conditions.append(~build_archived_condition())
+    return conditions
+
+
+def build_reporting_conditions(
+    caller: Caller, survey_filter: SurveyFilter
+) -> list[ColumnElement[bool]]:
+    """Build the conditions for figures and exports, which omit a deleted property in any status."""
     conditions = build_filter_conditions(caller, survey_filter)
     if survey_filter.hides_deleted_properties:
         conditions.append(~match_property(Property.deleted.expression))
