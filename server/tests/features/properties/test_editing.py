@@ -2,6 +2,9 @@ import asyncio
 
 import pytest
 
+from tests.row_locks import queue_on_row_lock
+from tests.sync_ops import build_record_op, list_outcomes, push_ops
+
 NEW_PROPERTY = {"reference": "00104", "address": "2 Alder Close", "propertyType": "house"}
 
 
@@ -127,3 +130,18 @@ async def test_surveyor_is_forbidden(surveyor_client, builder, method, path):
     response = await surveyor_client.request(method, url, json={})
 
     assert response.status_code == 403
+
+
+async def test_reference_change_does_not_deadlock_with_a_push(
+    admin_client, surveyor_client, builder
+):
+    survey = await builder.create_survey(status="in_progress")
+
+    results, response = await queue_on_row_lock(
+        builder,
+        survey,
+        push_ops(surveyor_client, build_record_op(survey, "element_finding")),
+        admin_client.patch(f"/properties/{survey.property_id}", json={"reference": "NEW-1"}),
+    )
+
+    assert (list_outcomes(results), response.status_code) == (["applied"], 200)

@@ -88,6 +88,8 @@ async def update_property(
             session, org_id=org_id, reference_key=values["reference_key"], property_id=property_id
         )
 
+    # Writing reference_key blocks the foreign key check of a push that holds a survey lock.
+    await lock_property_surveys(session, property_ids=[property_id])
     for name, value in values.items():
         setattr(property_, name, value)
     property_.updated_at = get_current_time()
