@@ -127,8 +127,9 @@ async def test_concurrent_assignments_create_one_survey(assign_surveys, builder)
     assert [response.json()["createdCount"] for response in responses] == [1, 0]
 
 
-async def test_empty_selection_is_invalid(assign_surveys):
-    assert (await assign_surveys({})).status_code == 422
+@pytest.mark.parametrize("selection", [{}, {"filter": {"type": "flat"}}])
+async def test_malformed_selection_is_invalid(assign_surveys, selection):
+    assert (await assign_surveys(selection)).status_code == 422
 
 
 async def test_surveyor_cannot_assign(assign_surveys, surveyor_client):

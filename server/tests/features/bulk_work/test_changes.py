@@ -114,7 +114,10 @@ async def test_concurrent_completion_refuses_the_change(admin_client, surveyor_c
 
 
 @for_each_change
-@pytest.mark.parametrize("selection", [{}, {"ids": []}, {"filter": {"surveyor": "Sam"}}])
+@pytest.mark.parametrize(
+    "selection",
+    [{}, {"ids": []}, {"filter": {"surveyor": "Sam"}}, {"filter": {}, "type": "repairs"}],
+)
 async def test_malformed_selection_is_invalid(admin_client, send_change, selection):
     assert (await send_change(admin_client, selection)).status_code == 422
 

@@ -71,7 +71,9 @@ async def test_bulk_delete_with_unknown_id_changes_nothing(admin_client, builder
     assert await list_deleted_references(builder) == []
 
 
-@pytest.mark.parametrize("body", [{}, {"ids": []}, {"filter": {"type": "flat"}}])
+@pytest.mark.parametrize(
+    "body", [{}, {"ids": []}, {"filter": {"type": "flat"}}, {"filter": {}, "propertyType": "flat"}]
+)
 async def test_bulk_delete_refuses_invalid_selection(admin_client, body):
     response = await admin_client.post("/properties/bulk-delete", json=body)
 

@@ -4,9 +4,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gable.authorization.caller import Caller
 from gable.core.database import match_any_id
 from gable.core.query_plans import enable_plan_reuse
-from gable.features.bulk_work.checks import check_all_found, check_survey_count
-from gable.features.bulk_work.schemas import MAX_BULK_SURVEYS, BulkAssignment, BulkAssignmentResult
-from gable.features.properties.filters import build_selection_conditions
+from gable.features.bulk_work.limits import MAX_BULK_SURVEY_COUNT, check_survey_count
+from gable.features.bulk_work.schemas import BulkAssignment, BulkAssignmentResult
+from gable.features.properties.selection import build_selection_conditions, lock_selected_properties
 from gable.features.surveys.creation import insert_surveys
 from gable.features.surveys.filters import build_open_condition
 from gable.models.properties import Property
@@ -24,22 +24,16 @@ async def assign_surveys(
     count_result = await session.execute(select(func.count()).where(*conditions, ~has_open_survey))
     check_survey_count(count_result.scalar_one())
 
-    locked_ids = list(
-        await session.scalars(
-            select(Property.id)
-            .where(*conditions)
-            .order_by(Property.id)
-            .with_for_update(key_share=True)
-        )
+    locked_ids = await lock_selected_properties(
+        session, org_id=caller.org_id, selection=assignment.selection
     )
-    check_all_found(assignment.selection.ids, found_count=len(locked_ids), noun="properties")
 
     # Only a statement that starts after the lock sees the surveys of a concurrent assignment.
     locked = (
         select(Property).where(match_any_id(Property.id, locked_ids)).order_by(Property.reference)
     )
     skipped_properties = await session.scalars(
-        locked.where(has_open_survey).limit(MAX_BULK_SURVEYS)
+        locked.where(has_open_survey).limit(MAX_BULK_SURVEY_COUNT)
     )
     properties = await session.scalars(locked.where(~has_open_survey))
     await enable_plan_reuse(session)

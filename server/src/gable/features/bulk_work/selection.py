@@ -8,7 +8,7 @@ from gable.authorization.survey_scope import build_survey_scope
 from gable.change_tracking.survey_changes import lock_surveys
 from gable.core.database import match_any_id
 from gable.core.query_plans import enable_plan_reuse
-from gable.features.bulk_work.checks import check_all_found, check_survey_count
+from gable.features.bulk_work.limits import check_survey_count
 from gable.features.bulk_work.schemas import SurveySelection
 from gable.features.surveys.filters import build_survey_conditions
 from gable.models.surveys import Survey
@@ -25,6 +25,6 @@ async def lock_selected_surveys(
     check_survey_count(count_result.scalar_one())
 
     surveys = await lock_surveys(session, *conditions)
-    check_all_found(selection.ids, found_count=len(surveys), noun="surveys")
+    selection.check_ids_found(found_count=len(surveys), noun="surveys")
     await enable_plan_reuse(session)
     return surveys

@@ -7,11 +7,14 @@ from gable.authorization.caller import Caller
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
 from gable.core.clock import get_current_time
 from gable.core.database import match_any_id
-from gable.core.errors import NotFoundError
 from gable.features.portfolio.conditions import adjust_condition_counts
-from gable.features.properties.filters import PropertySelection, build_selection_conditions
 from gable.features.properties.queries import count_properties, get_property, list_property_surveys
 from gable.features.properties.schemas import PropertyDeletionPreview
+from gable.features.properties.selection import (
+    PropertySelection,
+    build_selection_conditions,
+    lock_selected_properties,
+)
 from gable.features.properties.service import lock_property_surveys, publish_property_changes
 from gable.features.surveys.cancellation import cancel_property_surveys
 from gable.features.surveys.filters import build_open_condition
@@ -48,20 +51,9 @@ async def delete_property(session: AsyncSession, *, caller: Caller, property_id:
 async def delete_selected_properties(
     session: AsyncSession, *, caller: Caller, selection: PropertySelection
 ) -> int:
-    property_ids = list(
-        await session.scalars(
-            select(Property.id)
-            .where(*build_selection_conditions(org_id=caller.org_id, selection=selection))
-            .order_by(Property.id)
-            .with_for_update(key_share=True)
-        )
+    property_ids = await lock_selected_properties(
+        session, org_id=caller.org_id, selection=selection
     )
-    if selection.ids and len(property_ids) < len(set(selection.ids)):
-        raise NotFoundError(
-            "not_found",
-            "Some of these properties could not be found, or are already deleted. "
-            "Nothing was changed.",
-        )
     await delete_locked_properties(session, caller=caller, property_ids=property_ids)
     return len(property_ids)
 

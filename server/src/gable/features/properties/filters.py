@@ -4,7 +4,6 @@ from uuid import UUID
 from pydantic import Field, model_validator
 from sqlalchemy import ColumnElement
 
-from gable.core.database import match_any_id
 from gable.features.hazard_cases.severe_damp import build_severe_damp_condition
 from gable.features.portfolio.property_conditions import (
     build_element_condition,
@@ -14,8 +13,6 @@ from gable.models.enums import PropertyType
 from gable.models.properties import Property, match_property_search
 from gable.schemas.base import ApiModel
 from gable.schemas.fields import SUPPORTED_YEARS, ElementKey, Grade, ShortText
-
-MAX_SELECTED_IDS = 5000
 
 
 class PropertyFilter(ApiModel):
@@ -32,24 +29,6 @@ class PropertyFilter(ApiModel):
     def check_element_given(self) -> Self:
         if self.element is None and (self.grade or self.renewal_year):
             raise ValueError("Choose an element to filter by grade or renewal year.")
-        return self
-
-
-# An ignored, misspelt key would select every property.
-class PropertySelectionFilter(PropertyFilter, extra="forbid"):
-    pass
-
-
-class PropertySelection(ApiModel):
-    """The properties in `ids`, or every property that matches `filter`."""
-
-    ids: list[UUID] | None = Field(default=None, min_length=1, max_length=MAX_SELECTED_IDS)
-    filter: PropertySelectionFilter | None = None
-
-    @model_validator(mode="after")
-    def check_one_selector(self) -> Self:
-        if (self.ids is None) == (self.filter is None):
-            raise ValueError("Send exactly one of ids and filter.")
         return self
 
 
@@ -77,15 +56,3 @@ def build_property_conditions(
     if property_filter.not_surveyed:
         conditions.append(build_not_surveyed_condition())
     return conditions
-
-
-def build_selection_conditions(
-    *, org_id: UUID, selection: PropertySelection
-) -> list[ColumnElement[bool]]:
-    """Match the selected properties that are not deleted."""
-    conditions = build_property_conditions(
-        org_id=org_id, property_filter=selection.filter or PropertyFilter()
-    )
-    if selection.ids is not None:
-        conditions.append(match_any_id(Property.id, selection.ids))
-    return [*conditions, ~Property.deleted]

@@ -6,7 +6,6 @@ from fastapi import APIRouter, Query, Request
 from gable.authorization.dependencies import AdminCaller
 from gable.core.dependencies import DatabaseSession
 from gable.features.properties import deletion, importing, queries, service
-from gable.features.properties.filters import PropertySelection
 from gable.features.properties.import_schemas import PropertyImportForm, PropertyImportReport
 from gable.features.properties.schemas import (
     PropertyCreate,
@@ -16,6 +15,7 @@ from gable.features.properties.schemas import (
     PropertyListQuery,
     PropertyUpdate,
 )
+from gable.features.properties.selection import PropertySelection
 from gable.schemas.pagination import Page
 from gable.schemas.properties import PropertySummary
 from gable.spreadsheets.uploads import MAX_IMPORT_BODY_BYTES, describe_import_form, read_import_form
