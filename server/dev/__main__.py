@@ -104,6 +104,8 @@ def run_dev_server(
             port=port,
             log_level="warning",
             timeout_graceful_shutdown=2,
+            # Node reuses an idle socket for 5 seconds, which races with the default of 5.
+            timeout_keep_alive=120,
         )
 
 
