@@ -1,3 +1,4 @@
+import asyncio
 import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -12,6 +13,7 @@ from gable.features.auth.code_mail import CodeMailer
 from gable.features.events.broker import UpdateBroker
 from gable.features.events.listener import listen_for_updates
 from gable.features.events.router import message_documentation
+from gable.features.exports.streaming import MAX_CONCURRENT_EXPORT_COUNT
 from gable.jobs import create_scheduler, run_scheduler
 from gable.mail.message import MailSender
 from gable.mail.smtp import create_smtp_sender
@@ -55,6 +57,7 @@ def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
     app.state.code_mailer = CodeMailer(session_factory, mail_sender, scheduler)
     app.state.update_broker = update_broker
     app.state.mail_sender = mail_sender
+    app.state.export_semaphore = asyncio.Semaphore(MAX_CONCURRENT_EXPORT_COUNT)
 
     # Each middleware wraps those added before it.
     register_error_handlers(app)

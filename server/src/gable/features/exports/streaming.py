@@ -1,23 +1,35 @@
+import asyncio
 import codecs
 import csv
 from collections.abc import AsyncIterator, Iterable
 from io import StringIO
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.responses import StreamingResponse
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.core.clock import get_current_time, get_uk_date
 from gable.core.dependencies import AppSessionFactory
+from gable.core.errors import RateLimitedError
 from gable.features.exports.cells import ExportStatement
 
 ROWS_PER_CHUNK = 1000
+# Each export holds one of the worker's 15 pooled connections until its download ends.
+MAX_CONCURRENT_EXPORT_COUNT = 5
 
 
-async def open_read_session(session_factory: AppSessionFactory) -> AsyncIterator[AsyncSession]:
+async def open_read_session(
+    request: Request, session_factory: AppSessionFactory
+) -> AsyncIterator[AsyncSession]:
+    semaphore: asyncio.Semaphore = request.app.state.export_semaphore
+    if semaphore.locked():
+        raise RateLimitedError(
+            "too_many_exports",
+            f"The limit is {MAX_CONCURRENT_EXPORT_COUNT} exports at a time. Try again in a minute.",
+        )
     # It never commits: a cancelled download invalidates the connection, so a commit would raise.
-    async with session_factory() as session:
+    async with semaphore, session_factory() as session:
         yield session
 
 
