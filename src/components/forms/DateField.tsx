@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { palette } from '@/theme/tokens';
 
-import { CalendarDialog } from './CalendarDialog';
 import { formatDateText, parseDateText } from './dateText';
 import type { FieldProps } from './Field';
+import { MonthCalendar } from './MonthCalendar';
 import { TextField } from './TextField';
 
 export interface DateFieldProps extends FieldProps {
@@ -24,6 +26,7 @@ export function DateField({
 }: DateFieldProps): ReactElement {
   const [draftText, setDraftText] = useState<string | null>(null);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const closeCalendar = () => setIsCalendarOpen(false);
 
   function changeText(text: string): void {
     setDraftText(text);
@@ -31,7 +34,7 @@ export function DateField({
   }
 
   function selectDate(isoDate: string): void {
-    setIsCalendarOpen(false);
+    closeCalendar();
     setDraftText(null);
     onChange(isoDate);
   }
@@ -61,12 +64,14 @@ export function DateField({
         }
       />
       {isCalendarOpen && (
-        <CalendarDialog
+        <Dialog
           title={fieldProps.label}
-          value={value ?? ''}
-          onSelect={selectDate}
-          onClose={() => setIsCalendarOpen(false)}
-        />
+          maxWidth={384}
+          actions={<Button label="Cancel" variant="text" onPress={closeCalendar} />}
+          onClose={closeCalendar}
+        >
+          <MonthCalendar value={value ?? ''} onSelect={selectDate} />
+        </Dialog>
       )}
     </>
   );
