@@ -38,7 +38,7 @@ export type AdminStackParams = {
   HazardCaseList: ListParams | undefined;
   HazardCaseDetail: { hazardCaseId: string };
   Renewals: ListParams | undefined;
-  RateSetList: undefined;
+  RateSetList: ListParams | undefined;
   RateSetDetail: ListParams & { rateSetId: string };
   RateImport: undefined;
   UserList: ListParams | undefined;

@@ -42,7 +42,7 @@ export function AdminShell({
   return (
     <View style={[styles.fill, hasSideRail && styles.row]}>
       {hasSideRail && <SideRail items={items} account={account} onSignOut={onSignOut} />}
-      <View style={styles.fill}>
+      <View role="main" style={styles.fill}>
         <ConsumedInset edge={hasSideRail ? 'left' : 'bottom'}>{children}</ConsumedInset>
       </View>
       {!hasSideRail && <TabBar items={[...tabItems, moreItem]} />}

@@ -10,7 +10,7 @@ interface FilterBarProps {
   searchLabel: string;
   /** The `search` member of useListParams. */
   search: { value: string; onChange: (text: string) => void };
-  /** FilterSelects and FilterChips. */
+  /** FilterSelects and FilterChips. They move below the search field together. */
   children?: ReactNode;
 }
 
@@ -38,9 +38,16 @@ export function FilterBar({ searchLabel, search, children }: FilterBarProps): Re
         onChangeText={setDraftText}
         style={styles.search}
       />
-      {children}
+      {children !== undefined && (
+        <Row wrap style={styles.filters}>
+          {children}
+        </Row>
+      )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 300 } });
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 360 },
+  filters: { flexShrink: 1 },
+});

@@ -8,17 +8,18 @@ import { useListParams } from '@/components/table/useListParams';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { useApiClient } from '@/hooks/useActiveSession';
-import { EmergencyBanner } from '@/screens/admin/hazards/EmergencyBanner';
-import { SevereDampCard } from '@/screens/admin/hazards/SevereDampCard';
-import { NewSurveyDialog } from '@/screens/admin/surveys/NewSurveyDialog';
-import { RejectedWorkNotice } from '@/screens/admin/surveys/RejectedWorkNotice';
+import { SidePanelLayout } from '@/screens/admin/components/SidePanelLayout';
+import { EmergencyBanner } from '@/screens/admin/hazards/components/EmergencyBanner';
+import { SevereDampCard } from '@/screens/admin/hazards/components/SevereDampCard';
+import { NewSurveyDialog } from '@/screens/admin/surveys/components/assignment/NewSurveyDialog';
+import { RejectedWorkNotice } from '@/screens/admin/surveys/components/RejectedWorkNotice';
 
 import { ConditionCard } from './components/ConditionCard';
 import { CoverageLine } from './components/Coverage';
-import { DashboardColumns } from './components/DashboardColumns';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
+import { MissingRatesNotice } from './components/MissingRatesNotice';
 import { RepairValueCard } from './components/RepairValueCard';
-import { MissingRatesNotice, SetupSteps } from './components/SetupSteps';
+import { SetupSteps } from './components/SetupSteps';
 import { StatusCards } from './components/StatusCards';
 
 export function DashboardScreen(): ReactElement {
@@ -45,17 +46,22 @@ export function DashboardScreen(): ReactElement {
             <>
               {!setup.hasActiveRateSet && <MissingRatesNotice />}
               <StatusCards statusCounts={statusCounts} coverage={coverage} />
-              <DashboardColumns
-                main={<ConditionCard conditions={conditions} gradedCount={coverage.gradedCount} />}
+              <SidePanelLayout
+                panelSize="large"
+                panel={
+                  <>
+                    <RepairValueCard
+                      repairValue={repairValue}
+                      period={query.period}
+                      isStale={summaryQuery.isPlaceholderData}
+                      onPeriodChange={(period) => setFilters({ period })}
+                    />
+                    <SevereDampCard />
+                  </>
+                }
               >
-                <RepairValueCard
-                  repairValue={repairValue}
-                  period={query.period}
-                  isStale={summaryQuery.isPlaceholderData}
-                  onPeriodChange={(period) => setFilters({ period })}
-                />
-                <SevereDampCard />
-              </DashboardColumns>
+                <ConditionCard conditions={conditions} gradedCount={coverage.gradedCount} />
+              </SidePanelLayout>
             </>
           ) : (
             <SetupSteps setup={setup} onNewSurvey={openNewSurvey} />

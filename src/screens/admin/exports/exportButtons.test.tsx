@@ -1,11 +1,11 @@
-import { renderAdminScreen } from '@test/renderAdminScreen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { createUnreachableFailure } from '@/core/transport/requestFailure';
+import { renderAdminScreen } from '@test/renderAdminScreen';
 
-import { ExportCsvButton } from './ExportCsvButton';
-import { ExportReportButton } from './ExportReportButton';
+import { ExportCsvButton } from './components/ExportCsvButton';
+import { ExportReportButton } from './components/ExportReportButton';
 
 async function renderButton(button: ReactElement) {
   const ButtonScreen = () => button;

@@ -6,10 +6,11 @@ import { getHazardCaseOptions } from '@/api/@tanstack/react-query.gen';
 import { AdminPage } from '@/components/layout/AdminPage';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
-import { Row, Stack } from '@/components/ui/Stack';
 import { joinDetails, splitAddress } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
-import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { SidePanelLayout } from '@/screens/admin/components/SidePanelLayout';
+import { SidePanelSkeleton } from '@/screens/admin/components/SidePanelSkeleton';
+import { useBackLink } from '@/screens/admin/hooks/useBackLink';
 import type { AdminStackParams } from '@/screens/routes';
 
 import { CaseDetailsCard } from './components/CaseDetailsCard';
@@ -21,15 +22,13 @@ import { LinkedRepairsCard } from './components/LinkedRepairsCard';
 import { TargetsCard } from './components/TargetsCard';
 
 export function HazardCaseDetailScreen({
-  navigation,
   route,
 }: NativeStackScreenProps<AdminStackParams, 'HazardCaseDetail'>): ReactElement {
   const client = useApiClient();
-  const { isWide } = useBreakpoints();
+  const backLink = useBackLink('HazardCaseList');
   const [isClosing, setIsClosing] = useState(false);
   const query = useQuery(getHazardCaseOptions({ client, path: { id: route.params.hazardCaseId } }));
   const { property, kind, title, closedAt } = query.data ?? {};
-  const Columns = isWide ? Row : Stack;
 
   return (
     <AdminPage
@@ -40,30 +39,22 @@ export function HazardCaseDetailScreen({
         property?.reference,
       )}
       badge={kind && <CaseKindBadge kind={kind} />}
-      backLink={{
-        label: 'Back to Hazards',
-        onPress: () => navigation.popTo('HazardCaseList', undefined, { merge: true }),
-      }}
+      backLink={backLink}
       actions={
         closedAt === null && (
           <Button label="Close case" icon="check" onPress={() => setIsClosing(true)} />
         )
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SidePanelSkeleton panelSize="large" />}>
         {(hazardCase) => (
           <>
             <CaseNotices hazardCase={hazardCase} />
-            <Columns gap="lg" align="stretch">
-              <Stack gap="lg" flex={isWide ? 2 : undefined}>
-                <TargetsCard hazardCase={hazardCase} />
-                <EvidenceCard hazardCase={hazardCase} />
-                <LinkedRepairsCard repairLines={hazardCase.repairLines} />
-              </Stack>
-              <Stack flex={isWide ? 1 : undefined}>
-                <CaseDetailsCard hazardCase={hazardCase} />
-              </Stack>
-            </Columns>
+            <SidePanelLayout panelSize="large" panel={<CaseDetailsCard hazardCase={hazardCase} />}>
+              <TargetsCard hazardCase={hazardCase} />
+              <EvidenceCard hazardCase={hazardCase} />
+              <LinkedRepairsCard repairLines={hazardCase.repairLines} />
+            </SidePanelLayout>
             {isClosing && (
               <CloseCaseDialog hazardCase={hazardCase} onClose={() => setIsClosing(false)} />
             )}

@@ -16,7 +16,7 @@ import { EmptyView, NoMatchView } from '@/components/ui/StateViews';
 import { formatCount, joinDetails } from '@/domain/formatting';
 import { HAZARD_CASE_KIND_LABELS } from '@/domain/hazardCases';
 import { useApiClient } from '@/hooks/useActiveSession';
-import { ExportCsvButton } from '@/screens/admin/exports/ExportCsvButton';
+import { ExportCsvButton } from '@/screens/admin/exports/components/ExportCsvButton';
 import type { AdminStackParams } from '@/screens/routes';
 
 import { HAZARD_CASE_COLUMNS } from './components/hazardCaseColumns';
@@ -63,7 +63,7 @@ export function HazardCaseListScreen({
       subtitle={query.data && describeList(query.data.totalCount, isClosed)}
       actions={<ExportCsvButton list="hazard-cases" filter={list.filters} />}
     >
-      <FilterBar searchLabel="Search address, postcode or reference" search={list.search}>
+      <FilterBar searchLabel="Search by address, postcode or reference" search={list.search}>
         <FilterSelect
           label="Open or closed"
           options={STATE_OPTIONS}

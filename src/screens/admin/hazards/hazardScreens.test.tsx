@@ -8,10 +8,9 @@ import { pressButton } from '@test/pressButton';
 import { renderAdminScreen } from '@test/renderAdminScreen';
 import { NETWORK_ERROR } from '@test/stubApi';
 
-
-import { EmergencyBanner } from './EmergencyBanner';
+import { EmergencyBanner } from './components/EmergencyBanner';
+import { SevereDampCard } from './components/SevereDampCard';
 import { hazardRoutes } from './routes';
-import { SevereDampCard } from './SevereDampCard';
 
 const HAZARD_CASE = buildHazardCase();
 const CASE_PATH = `/hazard-cases/${HAZARD_CASE.id}`;

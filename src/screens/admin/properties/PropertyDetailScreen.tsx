@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { joinDetails, splitAddress } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
+import { useBackLink } from '@/screens/admin/hooks/useBackLink';
 import type { AdminStackParams } from '@/screens/routes';
 
 import { LatestConditionCard } from './components/LatestConditionCard';
@@ -21,6 +22,7 @@ export function PropertyDetailScreen({
   route,
 }: NativeStackScreenProps<AdminStackParams, 'PropertyDetail'>): ReactElement {
   const client = useApiClient();
+  const backLink = useBackLink('PropertyList');
   const query = useQuery(getPropertyOptions({ client, path: { id: route.params.propertyId } }));
   const property = query.data;
   const address = property && splitAddress(property.address);
@@ -34,10 +36,7 @@ export function PropertyDetailScreen({
       title={address?.addressLine ?? 'Property'}
       subtitle={property && joinDetails(address?.locality, property.postcode, property.reference)}
       badge={property?.deleted && <Badge label="Deleted" tone="error" />}
-      backLink={{
-        label: 'Back to Properties',
-        onPress: () => navigation.popTo('PropertyList', undefined, { merge: true }),
-      }}
+      backLink={backLink}
       actions={property && <PropertyActions property={property} />}
     >
       <QueryView query={query}>

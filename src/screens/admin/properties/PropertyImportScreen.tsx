@@ -1,22 +1,18 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AdminPage } from '@/components/layout/AdminPage';
-import type { AdminStackParams } from '@/screens/routes';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
+import { useBackLink } from '@/screens/admin/hooks/useBackLink';
+import { ChooseFileView } from '@/screens/admin/imports/components/ChooseFileView';
+import { useImportFile } from '@/screens/admin/imports/hooks/useImportFile';
+import { PROPERTY_FORMAT } from '@/screens/admin/imports/importFormat';
 
-import { ChooseFileView } from '../imports/ChooseFileView';
-import { useImportFile } from '../imports/hooks/useImportFile';
-import { PROPERTY_FORMAT } from '../imports/importFormat';
 import { PropertyImportPreview } from './components/PropertyImportPreview';
 
-export function PropertyImportScreen({
-  navigation,
-}: NativeStackScreenProps<AdminStackParams, 'PropertyImport'>): ReactElement {
+export function PropertyImportScreen(): ReactElement {
+  const navigation = useAdminNavigation();
   const { file, fileKey, pickFile, clearFile } = useImportFile();
-
-  function openProperties(): void {
-    navigation.popTo('PropertyList');
-  }
+  const backLink = useBackLink('PropertyList');
 
   if (file) {
     return (
@@ -25,15 +21,15 @@ export function PropertyImportScreen({
         file={file}
         onPickFile={pickFile}
         onDiscard={clearFile}
-        onOpenProperties={openProperties}
+        onOpenProperties={() => navigation.popTo('PropertyList')}
       />
     );
   }
   return (
     <AdminPage
       title="Import properties"
-      subtitle="Add or update homes from your stock list"
-      backLink={{ label: 'Back to Properties', onPress: openProperties }}
+      subtitle="Add or update properties from your stock list"
+      backLink={backLink}
     >
       <ChooseFileView format={PROPERTY_FORMAT} onPickFile={pickFile} />
     </AdminPage>

@@ -11,13 +11,13 @@ import { QueryView } from '@/components/ui/QueryView';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Row } from '@/components/ui/Stack';
 import { EmptyView, NoMatchView } from '@/components/ui/StateViews';
-import { formatCount } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { formatListCount } from '@/screens/admin/countText';
+import { ExportCsvButton } from '@/screens/admin/exports/components/ExportCsvButton';
 import type { AdminStackParams } from '@/screens/routes';
 
-import { ExportCsvButton } from '../exports/ExportCsvButton';
-import { PropertyFilters } from './components/PropertyFilters';
+import { PropertyFilterBar } from './components/PropertyFilterBar';
 import { PropertyFormDialog } from './components/PropertyFormDialog';
 import { PropertyTable } from './components/PropertyTable';
 
@@ -36,7 +36,6 @@ export function PropertyListScreen({
     ...listPropertiesOptions({ client, query: list.query }),
     placeholderData: keepPreviousData,
   });
-  const unfilteredPage = useQuery(listPropertiesOptions({ client, query: { pageSize: 1 } })).data;
 
   function openImport(): void {
     navigation.navigate('PropertyImport');
@@ -54,7 +53,7 @@ export function PropertyListScreen({
     <EmptyView
       icon="home-city"
       title="No properties yet"
-      message="Import a spreadsheet, or add homes one at a time."
+      message="Import a spreadsheet, or add properties one at a time."
       action={{ label: 'Import your stock list', variant: 'outlined', onPress: openImport }}
     />
   );
@@ -62,7 +61,9 @@ export function PropertyListScreen({
   return (
     <AdminPage
       title="Properties"
-      subtitle={unfilteredPage && formatCount(unfilteredPage.totalCount, 'home')}
+      subtitle={
+        query.data && formatListCount(query.data.totalCount, list, 'property', 'properties')
+      }
       actions={
         <>
           {!isPhone && fileActions}
@@ -71,7 +72,7 @@ export function PropertyListScreen({
       }
     >
       {isPhone && fileActions}
-      <PropertyFilters list={list} />
+      <PropertyFilterBar list={list} />
       <QueryView query={query} skeleton={<RowsSkeleton />}>
         {(page) => (
           <PropertyTable

@@ -55,6 +55,19 @@ describe('the list', () => {
     expect(api.getRequests('GET /properties').at(-1)?.query.severeDamp).toBe('false');
   });
 
+  it('adds a condition filter to the current filters', async () => {
+    const { navigation } = await renderList({ propertyType: 'flat' });
+
+    await pressButton('More filters');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Severe damp' }));
+    await pressButton('Apply filters');
+
+    expect(navigation.getCurrentRoute()?.params).toEqual({
+      propertyType: 'flat',
+      severeDamp: 'true',
+    });
+  });
+
   it('sends the current filter when deleting all matches', async () => {
     const { api } = await renderList({ propertyType: 'flat' });
 

@@ -1,22 +1,18 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AdminPage } from '@/components/layout/AdminPage';
-import type { AdminStackParams } from '@/screens/routes';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
+import { useBackLink } from '@/screens/admin/hooks/useBackLink';
+import { ChooseFileView } from '@/screens/admin/imports/components/ChooseFileView';
+import { useImportFile } from '@/screens/admin/imports/hooks/useImportFile';
+import { RATE_FORMAT } from '@/screens/admin/imports/importFormat';
 
-import { ChooseFileView } from '../imports/ChooseFileView';
-import { useImportFile } from '../imports/hooks/useImportFile';
-import { RATE_FORMAT } from '../imports/importFormat';
 import { RateImportPreview } from './components/RateImportPreview';
 
-export function RateImportScreen({
-  navigation,
-}: NativeStackScreenProps<AdminStackParams, 'RateImport'>): ReactElement {
+export function RateImportScreen(): ReactElement {
+  const navigation = useAdminNavigation();
   const { file, fileKey, pickFile, clearFile } = useImportFile();
-
-  function openRateSets(): void {
-    navigation.popTo('RateSetList');
-  }
+  const backLink = useBackLink('RateSetList');
 
   if (file) {
     return (
@@ -25,16 +21,12 @@ export function RateImportScreen({
         file={file}
         onPickFile={pickFile}
         onDiscard={clearFile}
-        onImported={openRateSets}
+        onImported={() => navigation.popTo('RateSetList')}
       />
     );
   }
   return (
-    <AdminPage
-      title="Import rates"
-      subtitle="Your licensed schedule of rates"
-      backLink={{ label: 'Back to Schedule of rates', onPress: openRateSets }}
-    >
+    <AdminPage title="Import rates" subtitle="Your licensed schedule of rates" backLink={backLink}>
       <ChooseFileView format={RATE_FORMAT} onPickFile={pickFile} />
     </AdminPage>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AdminPage } from '@/components/layout/AdminPage';
 import { formatCount, formatDate, joinDetails } from '@/domain/formatting';
+import { useBackLink } from '@/screens/admin/hooks/useBackLink';
 import type { AdminStackParams } from '@/screens/routes';
 
 import { RateItemTable } from './components/RateItemTable';
@@ -11,15 +12,11 @@ import { RateSetBadge } from './components/RateSetBadge';
 import { useRateItems } from './hooks/useRateItems';
 
 export function RateSetDetailScreen({
-  navigation,
   route,
 }: NativeStackScreenProps<AdminStackParams, 'RateSetDetail'>): ReactElement {
   const { rateSetId } = route.params;
   const rateSet = useRateItems(rateSetId).query.data?.rateSet;
-
-  function openRateSets(): void {
-    navigation.popTo('RateSetList');
-  }
+  const backLink = useBackLink('RateSetList');
 
   return (
     <AdminPage
@@ -32,10 +29,10 @@ export function RateSetDetailScreen({
         )
       }
       badge={rateSet && <RateSetBadge rateSet={rateSet} />}
-      backLink={{ label: 'Back to Schedule of rates', onPress: openRateSets }}
+      backLink={backLink}
       actions={
         rateSet &&
-        !rateSet.active && <RateSetActions rateSet={rateSet} onDiscarded={openRateSets} />
+        !rateSet.active && <RateSetActions rateSet={rateSet} onDiscarded={backLink.onPress} />
       }
     >
       <RateItemTable rateSetId={rateSetId} />

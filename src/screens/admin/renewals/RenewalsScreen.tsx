@@ -11,7 +11,7 @@ import { RowsSkeleton, Skeleton } from '@/components/ui/Skeleton';
 import { EmptyView } from '@/components/ui/StateViews';
 import { formatCount, formatInteger } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
-import { useAdminNavigation } from '@/screens/admin/useAdminNavigation';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 
 import { ForecastView } from './components/ForecastView';
 import { UnitCostsDialog } from './components/UnitCostsDialog';
@@ -62,7 +62,7 @@ export function RenewalsScreen(): ReactElement {
                 title="No forecast yet"
                 message="Renewals are forecast from approved stock condition surveys."
                 action={{
-                  label: 'Open surveys',
+                  label: 'View surveys',
                   variant: 'outlined',
                   onPress: () => navigation.navigate('SurveyList'),
                 }}

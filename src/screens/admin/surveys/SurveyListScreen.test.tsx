@@ -70,6 +70,20 @@ it('shows why a bulk change was refused', async () => {
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+it("shows the server's field error once", async () => {
+  const { api } = await renderList();
+  const message = 'Enter a shorter reason.';
+  const error = { code: 'invalid_request', message, fieldErrors: { reason: message } };
+  api.responses['POST /surveys/bulk/cancel'] = new ErrorReply(422, error);
+
+  await pressButton('Select all 120');
+  await pressButton('Cancel selected surveys');
+  await userEvent.paste(screen.getByLabelText('Reason'), 'Programme ended');
+  await pressButton('Cancel surveys');
+
+  expect(await screen.findAllByText(message)).toHaveLength(1);
+});
+
 it('requires a property for a new survey', async () => {
   await renderList();
   await pressButton('New survey');

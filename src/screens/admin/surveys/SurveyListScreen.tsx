@@ -12,15 +12,15 @@ import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { EmptyView, NoMatchView } from '@/components/ui/StateViews';
-import { formatCount } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
-import { ExportCsvButton } from '@/screens/admin/exports/ExportCsvButton';
+import { formatListCount } from '@/screens/admin/countText';
+import { ExportCsvButton } from '@/screens/admin/exports/components/ExportCsvButton';
 import type { AdminStackParams } from '@/screens/routes';
 
+import { NewSurveyDialog } from './components/assignment/NewSurveyDialog';
 import { BulkSurveyActions } from './components/list/BulkSurveyActions';
 import { SURVEY_COLUMNS } from './components/list/surveyColumns';
 import { SurveyFilterBar } from './components/list/SurveyFilterBar';
-import { NewSurveyDialog } from './NewSurveyDialog';
 
 export function SurveyListScreen({
   navigation,
@@ -41,17 +41,18 @@ export function SurveyListScreen({
       icon="clipboard-list"
       title="No surveys yet"
       message="Assign a survey and it appears on the surveyor’s phone."
-      action={{ label: 'Assign the first survey', onPress: () => setIsCreating(true) }}
+      action={{
+        label: 'Assign the first survey',
+        variant: 'outlined',
+        onPress: () => setIsCreating(true),
+      }}
     />
   );
 
   return (
     <AdminPage
       title="Surveys"
-      subtitle={
-        query.data &&
-        formatCount(query.data.totalCount, list.hasFilters ? 'matching survey' : 'survey')
-      }
+      subtitle={query.data && formatListCount(query.data.totalCount, list, 'survey')}
       actions={
         <>
           <ExportCsvButton list="surveys" filter={list.filters} />

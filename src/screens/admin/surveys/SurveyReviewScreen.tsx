@@ -7,11 +7,12 @@ import { getSurveyReviewOptions } from '@/api/@tanstack/react-query.gen';
 import { AdminPage } from '@/components/layout/AdminPage';
 import { StatusBadge } from '@/components/ui/DomainBadges';
 import { QueryView } from '@/components/ui/QueryView';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { formatInteger, joinDetails, splitAddress } from '@/domain/formatting';
 import { SURVEY_TYPE_LABELS } from '@/domain/labels';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useReferenceData } from '@/hooks/useReferenceData';
+import { SidePanelSkeleton } from '@/screens/admin/components/SidePanelSkeleton';
+import { useBackLink } from '@/screens/admin/hooks/useBackLink';
 import type { AdminStackParams } from '@/screens/routes';
 
 import { ReviewActions } from './components/decisions/ReviewActions';
@@ -32,6 +33,7 @@ export function SurveyReviewScreen({
   route,
 }: NativeStackScreenProps<AdminStackParams, 'SurveyReview'>): ReactElement {
   const client = useApiClient();
+  const backLink = useBackLink('SurveyList');
   const { surveyId } = route.params;
   const reviewQuery = useQuery(getSurveyReviewOptions({ client, path: { id: surveyId } }));
   const referenceDataQuery = useReferenceData();
@@ -46,10 +48,7 @@ export function SurveyReviewScreen({
       badge={
         survey && <StatusBadge status={survey.status} isCancelled={survey.cancelledAt !== null} />
       }
-      backLink={{
-        label: 'Back to Surveys',
-        onPress: () => navigation.popTo('SurveyList', undefined, { merge: true }),
-      }}
+      backLink={backLink}
       actions={
         review && (
           <ReviewActions
@@ -59,9 +58,9 @@ export function SurveyReviewScreen({
         )
       }
     >
-      <QueryView query={reviewQuery} skeleton={<RowsSkeleton />}>
+      <QueryView query={reviewQuery} skeleton={<SidePanelSkeleton />}>
         {(loadedReview) => (
-          <QueryView query={referenceDataQuery} skeleton={<RowsSkeleton />}>
+          <QueryView query={referenceDataQuery} skeleton={<SidePanelSkeleton />}>
             {(referenceData) => <ReviewContent review={{ ...loadedReview, referenceData }} />}
           </QueryView>
         )}

@@ -10,8 +10,8 @@ import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { NoMatchView } from '@/components/ui/StateViews';
-import { formatCount } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
+import { formatListCount } from '@/screens/admin/countText';
 
 import { InviteUserDialog } from './components/InviteUserDialog';
 import { type UserAction, UserActionDialog } from './components/UserActionDialog';
@@ -39,9 +39,7 @@ export function UserListScreen(): ReactElement {
   return (
     <AdminPage
       title="Users"
-      subtitle={
-        query.data && formatCount(query.data.totalCount, list.hasFilters ? 'matching user' : 'user')
-      }
+      subtitle={query.data && formatListCount(query.data.totalCount, list, 'user')}
       actions={
         <Button label="Invite user" icon="account-plus" onPress={() => setIsInviting(true)} />
       }

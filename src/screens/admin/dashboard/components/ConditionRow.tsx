@@ -13,7 +13,7 @@ import { countPoorOrWorse } from '@/domain/gradeDistributions';
 import { formatGrade } from '@/domain/labels';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useControlSize } from '@/hooks/useControlSize';
-import { useAdminNavigation } from '@/screens/admin/useAdminNavigation';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 import { getGradeAppearance } from '@/theme/appearance';
 import { palette, radii, space } from '@/theme/tokens';
 
@@ -40,7 +40,7 @@ export function ConditionRow({ distribution }: { distribution: GradeDistribution
           aria-label={label}
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={[styles.label, { minHeight: height }]}
+          style={[styles.label, isPhone && styles.phoneLabel, { minHeight: height }]}
         >
           <Text style={styles.labelText}>{label}</Text>
           <Icon
@@ -49,7 +49,7 @@ export function ConditionRow({ distribution }: { distribution: GradeDistribution
             color={palette.secondaryText}
           />
         </Pressable>
-        <Stack flex={isPhone ? 1.1 : 2.2}>
+        <Stack flex={1}>
           <StackedBar segments={segments} />
         </Stack>
         <Text weight="bold" align="right" style={styles.percent}>
@@ -82,12 +82,13 @@ export function ConditionRow({ distribution }: { distribution: GradeDistribution
 
 const styles = StyleSheet.create({
   label: {
-    flex: 1,
+    width: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     borderRadius: radii.badge,
   },
+  phoneLabel: { width: '42%' },
   labelText: { flexShrink: 1 },
   percent: { minWidth: 40 },
   counts: { paddingTop: space.xs, paddingBottom: space.md },

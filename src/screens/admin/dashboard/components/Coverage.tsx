@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { formatPercent } from '@/domain/figures';
 import { formatCount, formatInteger, joinDetails } from '@/domain/formatting';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { useAdminNavigation } from '@/screens/admin/useAdminNavigation';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 
 const NOT_SURVEYED_FILTER = { notSurveyed: 'true' };
 

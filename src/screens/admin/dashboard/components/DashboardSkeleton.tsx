@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { CardsSkeleton, RowsSkeleton, Skeleton } from '@/components/ui/Skeleton';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Row } from '@/components/ui/Stack';
 import { SURVEY_STATUS_LABELS } from '@/domain/labels';
-
-import { DashboardColumns } from './DashboardColumns';
+import { SidePanelSkeleton } from '@/screens/admin/components/SidePanelSkeleton';
 
 export function DashboardSkeleton(): ReactElement {
   return (
@@ -19,9 +18,7 @@ export function DashboardSkeleton(): ReactElement {
           </Card>
         ))}
       </Row>
-      <DashboardColumns main={<RowsSkeleton rowCount={10} />}>
-        <CardsSkeleton />
-      </DashboardColumns>
+      <SidePanelSkeleton panelSize="large" />
     </>
   );
 }

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { formatPence } from '@/domain/formatting';
 import { REPAIR_PRIORITY_LABELS } from '@/domain/labels';
 import { useControlSize } from '@/hooks/useControlSize';
-import { useAdminNavigation } from '@/screens/admin/useAdminNavigation';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 import type { ListParams } from '@/screens/routes';
 import { PRIORITY_TONES } from '@/theme/appearance';
 import { DISABLED_OPACITY, radii, space, tones } from '@/theme/tokens';

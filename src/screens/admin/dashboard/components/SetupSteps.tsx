@@ -5,11 +5,10 @@ import type { SetupProgress } from '@/api';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useAdminNavigation } from '@/screens/admin/useAdminNavigation';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 import { space } from '@/theme/tokens';
 
 interface SetupStepsProps {
@@ -22,7 +21,7 @@ export function SetupSteps({ setup, onNewSurvey }: SetupStepsProps): ReactElemen
   const steps: (ListRowProps & { title: string; isDone: boolean })[] = [
     {
       title: 'Add your properties',
-      subtitle: 'Import your stock list from a spreadsheet, or add one home to start.',
+      subtitle: 'Import your stock list from a spreadsheet, or add one property to start.',
       icon: 'home-city',
       isDone: setup.hasProperty,
       onPress: () => navigation.navigate('PropertyList'),
@@ -72,19 +71,6 @@ export function SetupSteps({ setup, onNewSurvey }: SetupStepsProps): ReactElemen
         />
       ))}
     </Card>
-  );
-}
-
-export function MissingRatesNotice(): ReactElement {
-  const navigation = useAdminNavigation();
-  return (
-    <Notice
-      tone="warning"
-      title="No rate set is active."
-      action={{ label: 'Add rates', onPress: () => navigation.navigate('RateSetList') }}
-    >
-      Surveyors cannot price repairs until you activate one.
-    </Notice>
   );
 }
 

@@ -7,7 +7,7 @@ import { StatCard } from '@/components/ui/StatCard';
 import { formatInteger } from '@/domain/formatting';
 import { SURVEY_STATUS_LABELS } from '@/domain/labels';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { useAdminNavigation } from '@/screens/admin/useAdminNavigation';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 import { STATUS_APPEARANCE } from '@/theme/appearance';
 
 import { CoverageCard } from './Coverage';

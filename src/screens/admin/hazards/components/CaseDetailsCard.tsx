@@ -1,4 +1,3 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { HazardCaseDetail } from '@/api';
@@ -10,10 +9,10 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatDate, joinDetails } from '@/domain/formatting';
 import { SURVEY_TYPE_LABELS } from '@/domain/labels';
-import type { AdminStackParams } from '@/screens/routes';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 
 export function CaseDetailsCard({ hazardCase }: { hazardCase: HazardCaseDetail }): ReactElement {
-  const navigation = useNavigation<NavigationProp<AdminStackParams>>();
+  const navigation = useAdminNavigation();
   const { property, surveyId } = hazardCase;
 
   return (

@@ -1,17 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import type { HazardCaseDetail } from '@/api';
-import { closeHazardCaseMutation } from '@/api/@tanstack/react-query.gen';
+import { type HazardCaseDetail, closeHazardCase } from '@/api';
 import { zHazardCaseClosure } from '@/api/zod.gen';
 import { FormTextField } from '@/components/forms/FormFields';
-import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { Notice } from '@/components/ui/Notice';
 import { splitAddress } from '@/domain/formatting';
 import { hasTarget, STEP_LABELS } from '@/domain/hazardCases';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { useFormSubmission } from '@/screens/admin/hooks/useFormSubmission';
 
 interface CloseCaseDialogProps {
   hazardCase: HazardCaseDetail;
@@ -22,25 +21,21 @@ export function CloseCaseDialog({ hazardCase, onClose }: CloseCaseDialogProps): 
   const client = useApiClient();
   const { showMessage } = useSnackbar();
   const form = useZodForm(zHazardCaseClosure, { note: '' });
-  const { mutate, isPending, error } = useMutation({
-    ...closeHazardCaseMutation({ client }),
+  const submission = useFormSubmission(form, {
+    sendValues: (body) => closeHazardCase({ client, path: { id: hazardCase.id }, body }),
     onSuccess: () => {
       showMessage('Case closed');
       onClose();
     },
-    onError: (failure) => applyFieldErrors(form, failure),
   });
   const pendingSteps = hazardCase.steps.filter((step) => hasTarget(step) && !step.completedAt);
 
   return (
     <FormDialog
+      {...submission}
       title="Close this case?"
       subtitle={`${hazardCase.title} at ${splitAddress(hazardCase.property.address).addressLine}`}
       submitLabel="Close case"
-      isBusy={isPending}
-      isDirty={form.formState.isDirty}
-      error={error}
-      onSubmit={form.handleSubmit((body) => mutate({ client, path: { id: hazardCase.id }, body }))}
       onClose={onClose}
     >
       {pendingSteps.length > 0 && (

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import type { HazardCaseSummary } from '@/api';
 import type { Column } from '@/components/table/columns';
 import { Text } from '@/components/ui/Text';
-import { formatDate, joinDetails, splitAddress } from '@/domain/formatting';
+import { formatDate } from '@/domain/formatting';
 import { describeDampRooms, hasTarget } from '@/domain/hazardCases';
+import { PropertyCell } from '@/screens/admin/components/PropertyCell';
 
 import { CaseKindBadge } from './CaseKindBadge';
 import { DeadlineBadge } from './DeadlineBadge';
@@ -34,14 +35,7 @@ export const HAZARD_CASE_COLUMNS: Column<HazardCaseSummary>[] = [
   {
     title: 'Property',
     flex: 2,
-    renderCell: ({ property }) => (
-      <>
-        <Text weight="medium">{splitAddress(property.address).addressLine}</Text>
-        <Text variant="caption" tone="neutral">
-          {joinDetails(property.postcode, property.reference)}
-        </Text>
-      </>
-    ),
+    renderCell: ({ property }) => <PropertyCell property={property} />,
   },
   { title: 'Kind', width: 116, renderCell: ({ kind }) => <CaseKindBadge kind={kind} /> },
   {

@@ -21,10 +21,10 @@ export function useImportFile(): ImportFile {
   const [file, setFile] = useState<PickedFile | null>(null);
   const [fileKey, setFileKey] = useState(0);
 
-  const picking = useMutation({
+  const fileSelection = useMutation({
     mutationFn: () => documentPicker.pickSpreadsheet(),
     onError: showError,
-    onSuccess(pickedFile) {
+    onSuccess: (pickedFile) => {
       // The server closes the connection on an oversized upload, which looks like a network error.
       if (pickedFile && pickedFile.byteCount > MAX_FILE_MEGABYTES * 1_000_000) {
         showMessage(`This file is larger than the limit of ${MAX_FILE_MEGABYTES} MB.`);
@@ -35,5 +35,5 @@ export function useImportFile(): ImportFile {
     },
   });
 
-  return { file, fileKey, pickFile: () => picking.mutate(), clearFile: () => setFile(null) };
+  return { file, fileKey, pickFile: () => fileSelection.mutate(), clearFile: () => setFile(null) };
 }

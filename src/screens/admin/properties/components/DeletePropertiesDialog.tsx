@@ -18,6 +18,7 @@ import { formatCount, formatInteger, joinDetails } from '@/domain/formatting';
 import { SURVEY_TYPE_LABELS } from '@/domain/labels';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { formatPropertyCount } from '@/screens/admin/countText';
 
 interface DeletePropertiesDialogProps {
   /** An address, or a count such as "3 properties". */
@@ -38,16 +39,15 @@ export function DeletePropertiesDialog({
 
   const preview = useQuery({
     queryKey: ['propertyDeletionPreview', selection],
-    queryFn: async () =>
-      (await previewPropertyDeletion({ client, body: selection, throwOnError: true })).data,
+    queryFn: async () => (await previewPropertyDeletion({ client, body: selection })).data,
     staleTime: 'static',
     gcTime: 0,
   });
   const propertyCount = preview.data?.propertyCount ?? 0;
   const deletion = useMutation({
     ...deletePropertiesMutation(),
-    onSuccess({ deletedCount }) {
-      showMessage(`${formatCount(deletedCount, 'property', 'properties')} deleted`);
+    onSuccess: ({ deletedCount }) => {
+      showMessage(`${formatPropertyCount(deletedCount)} deleted`);
       onDeleted();
     },
   });

@@ -19,9 +19,9 @@ function buildColumns(referenceData: ReferenceData): Column<LatestCondition>[] {
       flex: 1.5,
       renderCell: ({ element }) => getElementLabel(referenceData, element),
     },
-    { title: 'Grade', renderCell: ({ grade }) => <GradeBadge grade={grade} /> },
+    { title: 'Condition', renderCell: ({ grade }) => <GradeBadge grade={grade} /> },
     {
-      title: 'Renewal year',
+      title: 'Renewal',
       renderCell: ({ renewalYear, isEstimated }) =>
         isEstimated ? `${renewalYear} (estimated)` : renewalYear,
     },

@@ -6,10 +6,10 @@ import { restorePropertyMutation } from '@/api/@tanstack/react-query.gen';
 import { Button } from '@/components/ui/Button';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { NewSurveyDialog } from '@/screens/admin/surveys/components/assignment/NewSurveyDialog';
 
 import { DeletePropertiesDialog } from './DeletePropertiesDialog';
 import { PropertyFormDialog } from './PropertyFormDialog';
-import { NewSurveyDialog } from '../../surveys/NewSurveyDialog';
 
 export function PropertyActions({ property }: { property: PropertySummary }): ReactElement {
   const [openDialog, setOpenDialog] = useState<'delete' | 'edit' | 'survey' | null>(null);
@@ -57,7 +57,7 @@ function RestoreButton({ propertyId }: { propertyId: string }): ReactElement {
   const restoration = useMutation({
     ...restorePropertyMutation(),
     onError: showError,
-    onSuccess() {
+    onSuccess: () => {
       showMessage('Property restored');
     },
   });

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,13 +5,13 @@ import { createProperty, type PropertyCreate, type PropertySummary, updateProper
 import { zPropertyCreate } from '@/api/zod.gen';
 import { FormIntegerField, FormSelectField, FormTextField } from '@/components/forms/FormFields';
 import { buildOptions } from '@/components/forms/options';
-import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { Row } from '@/components/ui/Stack';
-import { classifyError } from '@/core/transport/requestFailure';
 import { PROPERTY_TYPE_LABELS } from '@/domain/labels';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { useFormSubmission } from '@/screens/admin/hooks/useFormSubmission';
 
 const BLANK_PROPERTY = {
   reference: '',
@@ -48,27 +47,23 @@ export function PropertyFormDialog({ property, onClose }: PropertyFormDialogProp
     }
   }
 
-  const saving = useMutation({
-    mutationFn: saveProperty,
-    onError: (error) => applyFieldErrors(form, error),
-    onSuccess() {
+  const submission = useFormSubmission(form, {
+    sendValues: saveProperty,
+    onSuccess: () => {
       showMessage(property ? 'Property saved' : 'Property added');
       onClose();
     },
   });
-  const hasFieldErrors = Object.keys(classifyError(saving.error).fieldErrors).length > 0;
 
   return (
     <FormDialog
+      {...submission}
       title={property ? 'Edit property' : 'Add property'}
       submitLabel="Save property"
-      isDirty={Object.keys(dirtyFields).length > 0}
-      isBusy={saving.isPending}
-      error={hasFieldErrors ? null : saving.error}
-      onSubmit={form.handleSubmit((values) => saving.mutate(values))}
       onClose={onClose}
     >
       <FormTextField
+        autoFocus
         control={control}
         name="reference"
         label="Reference"

@@ -4,13 +4,13 @@ import { Checkbox } from '@/components/forms/Checkbox';
 import { AdminPage } from '@/components/layout/AdminPage';
 import { Button } from '@/components/ui/Button';
 import type { PickedFile } from '@/core/device/sharedAdapters';
-import { formatCount } from '@/domain/formatting';
 import { describeImportFile } from '@/domain/importFiles';
+import { formatPropertyCount } from '@/screens/admin/countText';
+import { ImportPreviewView } from '@/screens/admin/imports/components/ImportPreviewView';
+import { PROPERTY_FORMAT } from '@/screens/admin/imports/importFormat';
 
 import { PropertyImportResult } from './PropertyImportResult';
 import { PropertyPreviewTables } from './PropertyPreviewTables';
-import { PROPERTY_FORMAT } from '../../imports/importFormat';
-import { ImportPreviewView } from '../../imports/ImportPreviewView';
 import { usePropertyImport } from '../hooks/usePropertyImport';
 
 interface PropertyImportPreviewProps {
@@ -57,11 +57,7 @@ export function PropertyImportPreview({
             onPress={onDiscard}
           />
           <Button
-            label={
-              changedCount > 0
-                ? `Import ${formatCount(changedCount, 'property', 'properties')}`
-                : 'Import'
-            }
+            label={changedCount > 0 ? `Import ${formatPropertyCount(changedCount)}` : 'Import'}
             icon="check"
             tone="success"
             disabled={changedCount === 0 || preview.query.isFetching}

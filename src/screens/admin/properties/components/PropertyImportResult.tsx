@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { PropertyImportReport } from '@/api';
 import { Card } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/StateViews';
-import { formatCount, formatInteger, joinDetails } from '@/domain/formatting';
-
-import { PROPERTY_FORMAT } from '../../imports/importFormat';
-import { RowMessageTables } from '../../imports/RowMessageTables';
+import { formatInteger, joinDetails } from '@/domain/formatting';
+import { formatPropertyCount } from '@/screens/admin/countText';
+import { RowMessageTables } from '@/screens/admin/imports/components/RowMessageTables';
+import { PROPERTY_FORMAT } from '@/screens/admin/imports/importFormat';
 
 interface PropertyImportResultProps {
   report: PropertyImportReport;
@@ -24,7 +24,7 @@ export function PropertyImportResult({
           icon="check"
           tone="success"
           title={joinDetails(
-            `${formatCount(report.createdCount, 'property', 'properties')} added`,
+            `${formatPropertyCount(report.createdCount)} added`,
             report.updatedCount > 0 && `${formatInteger(report.updatedCount)} updated`,
           )}
           action={{ label: 'View properties', onPress: onOpenProperties }}

@@ -7,9 +7,10 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/domain/formatting';
 import { PROPERTY_TYPE_LABELS } from '@/domain/labels';
+import { formatPropertyCount } from '@/screens/admin/countText';
+import { ReportTable } from '@/screens/admin/imports/components/ReportTable';
 
 import { PROPERTY_FIELD_COLUMNS } from './propertyColumns';
-import { ReportTable } from '../../imports/ReportTable';
 
 const VALUE_FORMATTERS: Record<string, (values: PropertyPreviewValues) => string> = {
   Address: (values) => values.address,
@@ -58,7 +59,7 @@ export function PropertyPreviewTables({ report }: { report: PropertyImportReport
       )}
       <ReportTable
         heading={{
-          title: `${formatCount(updatedCount, 'property', 'properties')} will be updated`,
+          title: `${formatPropertyCount(updatedCount)} will be updated`,
           icon: 'pencil-circle',
         }}
         columns={UPDATE_COLUMNS}
@@ -67,7 +68,7 @@ export function PropertyPreviewTables({ report }: { report: PropertyImportReport
       />
       <ReportTable
         heading={{
-          title: `${formatCount(createdCount, 'property', 'properties')} will be added`,
+          title: `${formatPropertyCount(createdCount)} will be added`,
           icon: 'check-circle',
           iconTone: 'success',
         }}

@@ -5,11 +5,11 @@ import { DataTable } from '@/components/table/DataTable';
 import type { ListControls } from '@/components/table/useListParams';
 import { useSelection } from '@/components/table/useSelection';
 import { Button } from '@/components/ui/Button';
-import { formatCount } from '@/domain/formatting';
+import { formatPropertyCount } from '@/screens/admin/countText';
+import { AssignSurveysDialog } from '@/screens/admin/surveys/components/assignment/AssignSurveysDialog';
 
 import { DeletePropertiesDialog } from './DeletePropertiesDialog';
 import { PROPERTY_COLUMNS } from './propertyColumns';
-import { AssignSurveysDialog } from '../../surveys/AssignSurveysDialog';
 
 /** A dialog keeps the selection that it opened with, which clearing the table's cannot change. */
 interface BulkAction {
@@ -82,7 +82,7 @@ export function PropertyTable({ page, list, emptyView, onOpen }: PropertyTablePr
       )}
       {action?.kind === 'delete' && (
         <DeletePropertiesDialog
-          name={formatCount(action.propertyCount, 'property', 'properties')}
+          name={formatPropertyCount(action.propertyCount)}
           selection={action.selection}
           onDeleted={finishDeletion}
           onClose={() => setAction(null)}

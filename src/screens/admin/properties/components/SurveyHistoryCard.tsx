@@ -23,7 +23,7 @@ const COLUMNS: Column<PropertySurvey>[] = [
   {
     title: 'Repairs',
     align: 'right',
-    renderCell: (survey) => formatPence(survey.repairTotalPence),
+    renderCell: ({ repairTotalPence }) => repairTotalPence > 0 && formatPence(repairTotalPence),
   },
 ];
 

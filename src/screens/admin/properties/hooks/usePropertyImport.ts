@@ -3,12 +3,11 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { importProperties, type PropertyImportReport } from '@/api';
 import type { PickedFile } from '@/core/device/sharedAdapters';
 import { useApiClient } from '@/hooks/useActiveSession';
-
 import {
   IMPORT_TIMEOUT_MS,
   type ImportPreview,
   useImportPreview,
-} from '../../imports/hooks/useImportPreview';
+} from '@/screens/admin/imports/hooks/useImportPreview';
 
 interface PropertyImport {
   preview: ImportPreview<PropertyImportReport>;
@@ -17,7 +16,7 @@ interface PropertyImport {
 
 export function usePropertyImport(file: PickedFile, updateExisting: boolean): PropertyImport {
   const client = useApiClient();
-  const requestOptions = { client, throwOnError: true, timeout: IMPORT_TIMEOUT_MS } as const;
+  const requestOptions = { client, timeout: IMPORT_TIMEOUT_MS };
 
   const preview = useImportPreview({
     file,
@@ -30,7 +29,7 @@ export function usePropertyImport(file: PickedFile, updateExisting: boolean): Pr
       }),
   });
   const submission = useMutation({
-    async mutationFn() {
+    mutationFn: async () => {
       const body = { ...preview.source, updateExisting };
       return (await importProperties({ ...requestOptions, body })).data;
     },

@@ -12,10 +12,10 @@ import type { PickedFile } from '@/core/device/sharedAdapters';
 import { formatCount } from '@/domain/formatting';
 import { describeImportFile } from '@/domain/importFiles';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { ImportPreviewView } from '@/screens/admin/imports/components/ImportPreviewView';
+import { RATE_FORMAT } from '@/screens/admin/imports/importFormat';
 
 import { RatePreviewTable } from './RatePreviewTable';
-import { RATE_FORMAT } from '../../imports/importFormat';
-import { ImportPreviewView } from '../../imports/ImportPreviewView';
 import { useAdjustmentField } from '../hooks/useAdjustmentField';
 import { useRateImport } from '../hooks/useRateImport';
 

@@ -7,9 +7,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatPence } from '@/domain/formatting';
 import { describeRateChange } from '@/domain/rateChanges';
+import { ReportTable } from '@/screens/admin/imports/components/ReportTable';
 
 import { RATE_DESCRIPTION_COLUMNS } from './RateItemTable';
-import { ReportTable } from '../../imports/ReportTable';
 
 function renderChange({ currentRatePence, ratePence }: RatePreviewRow): ReactNode {
   if (currentRatePence === null) {

@@ -23,14 +23,14 @@ export function RateSetActions({ rateSet, onDiscarded }: RateSetActionsProps): R
 
   const activation = useMutation({
     ...activateRateSetMutation(),
-    onSuccess() {
+    onSuccess: () => {
       setOpenDialog(null);
       showMessage('Rate set activated');
     },
   });
   const deletion = useMutation({
     ...deleteRateSetMutation(),
-    onSuccess() {
+    onSuccess: () => {
       showMessage('Draft discarded');
       onDiscarded();
     },
@@ -39,7 +39,12 @@ export function RateSetActions({ rateSet, onDiscarded }: RateSetActionsProps): R
   return (
     <>
       {rateSet.activatedAt === null && (
-        <Button label="Discard draft" variant="outlined" onPress={() => setOpenDialog('discard')} />
+        <Button
+          label="Discard draft"
+          variant="outlined"
+          tone="error"
+          onPress={() => setOpenDialog('discard')}
+        />
       )}
       <Button
         label="Activate"

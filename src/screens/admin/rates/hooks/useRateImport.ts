@@ -6,12 +6,11 @@ import { classifyError } from '@/core/transport/requestFailure';
 import { formatCount } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
-
 import {
   IMPORT_TIMEOUT_MS,
   type ImportPreview,
   useImportPreview,
-} from '../../imports/hooks/useImportPreview';
+} from '@/screens/admin/imports/hooks/useImportPreview';
 
 interface Submission {
   name: string;
@@ -26,7 +25,7 @@ interface RateImport {
 export function useRateImport(file: PickedFile, adjustmentPercent: string): RateImport {
   const client = useApiClient();
   const { showMessage } = useSnackbar();
-  const requestOptions = { client, throwOnError: true, timeout: IMPORT_TIMEOUT_MS } as const;
+  const requestOptions = { client, timeout: IMPORT_TIMEOUT_MS };
 
   const preview = useImportPreview({
     file,

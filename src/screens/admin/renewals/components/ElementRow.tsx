@@ -5,7 +5,7 @@ import type { ElementRenewals, RenewalTotal, RenewalYear } from '@/api';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatPence, joinDetails } from '@/domain/formatting';
-import { useAdminNavigation } from '@/screens/admin/useAdminNavigation';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 import { palette, space, tones, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { describeRenewals, type Measure } from '../measures';

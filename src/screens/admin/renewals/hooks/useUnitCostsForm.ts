@@ -1,14 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { ElementRenewals } from '@/api';
-import { replaceRenewalCostsMutation } from '@/api/@tanstack/react-query.gen';
+import { type ElementRenewals, replaceRenewalCosts } from '@/api';
 import { zRenewalCosts } from '@/api/zod.gen';
 import { useZodForm } from '@/components/forms/useZodForm';
 import { formatWholePounds, parsePounds } from '@/domain/figures';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { type FormSubmission, useFormSubmission } from '@/screens/admin/hooks/useFormSubmission';
 
 const MAX_COST_PENCE = zRenewalCosts.shape.unitCostsPence.valueType.maxValue ?? Infinity;
 
@@ -29,16 +28,20 @@ const zUnitCostsForm = z.record(z.string(), zCostText);
 
 type UnitCosts = z.output<typeof zUnitCostsForm>;
 
-interface UnitCostsForm {
+interface UnitCostsForm extends FormSubmission {
   control: Control<z.input<typeof zUnitCostsForm>, unknown, UnitCosts>;
-  isDirty: boolean;
-  isBusy: boolean;
-  error: unknown;
-  onSubmit: () => void;
 }
 
 function formatCostText(pence: number | null): string {
   return pence === null ? '' : (pence / 100).toFixed(pence % 100 === 0 ? 0 : 2);
+}
+
+function omitBlankCosts(costs: UnitCosts): Record<string, number> {
+  return Object.fromEntries(
+    Object.entries(costs).flatMap(([element, pence]) =>
+      pence === null ? [] : [[element, pence] as const],
+    ),
+  );
 }
 
 export function useUnitCostsForm(elements: ElementRenewals[], onSaved: () => void): UnitCostsForm {
@@ -48,26 +51,14 @@ export function useUnitCostsForm(elements: ElementRenewals[], onSaved: () => voi
     zUnitCostsForm,
     Object.fromEntries(elements.map((row) => [row.element, formatCostText(row.unitCostPence)])),
   );
-  const mutation = useMutation({
-    ...replaceRenewalCostsMutation({ client }),
+  const submission = useFormSubmission(form, {
+    sendValues: (costs) =>
+      replaceRenewalCosts({ client, body: { unitCostsPence: omitBlankCosts(costs) } }),
     onSuccess: () => {
       showMessage('Unit costs saved');
       onSaved();
     },
   });
 
-  function saveCosts(costs: UnitCosts): void {
-    const entries = Object.entries(costs).flatMap(([key, pence]) =>
-      pence === null ? [] : [[key, pence] as const],
-    );
-    mutation.mutate({ client, body: { unitCostsPence: Object.fromEntries(entries) } });
-  }
-
-  return {
-    control: form.control,
-    isDirty: form.formState.isDirty,
-    isBusy: mutation.isPending,
-    error: mutation.error,
-    onSubmit: form.handleSubmit(saveCosts),
-  };
+  return { control: form.control, ...submission };
 }

@@ -1,8 +1,10 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
 
 import type { BulkChangeResult, SurveySelection } from '@/api';
 import { formatCount } from '@/domain/formatting';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { type FormSubmission, useFormSubmission } from '@/screens/admin/hooks/useFormSubmission';
 
 /** The props of a dialog that changes one survey or many. */
 export interface SurveyChangeProps {
@@ -13,15 +15,19 @@ export interface SurveyChangeProps {
   onClose: () => void;
 }
 
-/** Runs `sendChange`, then closes the dialog and confirms with `pastTense`: "3 surveys cancelled". */
-export function useSurveyChange<Values>(
-  { onChanged, onClose }: SurveyChangeProps,
-  pastTense: string,
-  sendChange: (values: Values) => Promise<{ data: BulkChangeResult }>,
-): UseMutationResult<unknown, Error, Values> {
+interface SurveyChangeOptions<Values> extends SurveyChangeProps {
+  /** Completes the confirmation: "3 surveys cancelled". */
+  pastTense: string;
+  sendValues: (values: Values) => Promise<{ data: BulkChangeResult }>;
+}
+
+export function useSurveyChange<Input extends FieldValues, Values>(
+  form: UseFormReturn<Input, unknown, Values>,
+  { pastTense, sendValues, onChanged, onClose }: SurveyChangeOptions<NoInfer<Values>>,
+): FormSubmission {
   const { showMessage } = useSnackbar();
-  return useMutation({
-    mutationFn: sendChange,
+  return useFormSubmission(form, {
+    sendValues,
     onSuccess: ({ data: { changedCount } }) => {
       onChanged?.();
       onClose();

@@ -9,7 +9,7 @@ const PAGE_SIZE = 200;
 
 async function fetchSurveyors(client: Client, page = 1): Promise<UserProfile[]> {
   const query = { role: 'surveyor', page, pageSize: PAGE_SIZE } as const;
-  const { data } = await listUsers({ client, query, throwOnError: true });
+  const { data } = await listUsers({ client, query });
   const hasNextPage = page * PAGE_SIZE < data.totalCount;
   return hasNextPage ? [...data.items, ...(await fetchSurveyors(client, page + 1))] : data.items;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { UserSummary } from '@/api';
 import { formatCount } from '@/domain/formatting';
-import { ReassignSurveysDialog } from '@/screens/admin/surveys/ReassignSurveysDialog';
+import { ReassignSurveysDialog } from '@/screens/admin/surveys/components/changes/ReassignSurveysDialog';
 import { OPEN_STATUSES } from '@/screens/admin/surveys/surveyStates';
 
 import { ChangeRoleDialog, DeactivateUserDialog } from './AccessDialogs';

@@ -1,13 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 
 import type { UserSummary } from '@/api';
 import { zUserInvitation } from '@/api/zod.gen';
 import { FormTextField } from '@/components/forms/FormFields';
-import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
-import { classifyError } from '@/core/transport/requestFailure';
+import { useFormSubmission } from '@/screens/admin/hooks/useFormSubmission';
 
 const zUserDetails = z.object({
   displayName: z.string().trim().pipe(zUserInvitation.shape.displayName),
@@ -33,26 +32,13 @@ export function UserFormDialog({
   ...dialogProps
 }: UserFormDialogProps): ReactElement {
   const form = useZodForm(zUserDetails, user ?? { displayName: '', email: '' });
-  const saving = useMutation({
-    mutationFn: (details: UserDetails) => onSave(details),
+  const submission = useFormSubmission(form, {
+    sendValues: onSave,
     onSuccess: dialogProps.onClose,
-    onError: (error) => applyFieldErrors(form, error),
-  });
-  const hasFieldErrors = Object.keys(classifyError(saving.error).fieldErrors).length > 0;
-  const submitForm = form.handleSubmit((details) => {
-    if (!saving.isPending) {
-      saving.mutate(details);
-    }
   });
 
   return (
-    <FormDialog
-      {...dialogProps}
-      isDirty={form.formState.isDirty}
-      isBusy={saving.isPending}
-      error={hasFieldErrors ? null : saving.error}
-      onSubmit={submitForm}
-    >
+    <FormDialog {...submission} {...dialogProps}>
       <FormTextField
         autoFocus
         control={form.control}
@@ -60,7 +46,7 @@ export function UserFormDialog({
         label="Name"
         autoCapitalize="words"
         autoComplete="off"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.onSubmit}
       />
       <FormTextField
         control={form.control}
@@ -76,7 +62,7 @@ export function UserFormDialog({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.onSubmit}
       />
       {children}
     </FormDialog>

@@ -1,4 +1,3 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { UserSummary } from '@/api';
@@ -10,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { formatCount, formatDate } from '@/domain/formatting';
 import { ROLE_LABELS } from '@/domain/labels';
 import { useActiveSession } from '@/hooks/useActiveSession';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 import { OPEN_STATUSES } from '@/screens/admin/surveys/surveyStates';
-import type { AdminStackParams } from '@/screens/routes';
 
 import type { UserAction } from './UserActionDialog';
 import { UserActionMenu } from './UserActionMenu';
@@ -42,7 +41,7 @@ function UserStatusBadge({ user }: CellProps): ReactElement {
 }
 
 function OpenSurveysLink({ user }: CellProps): ReactElement {
-  const navigation = useNavigation<NavigationProp<AdminStackParams>>();
+  const navigation = useAdminNavigation();
   return (
     <Link
       label={formatCount(user.openSurveyCount, 'survey')}

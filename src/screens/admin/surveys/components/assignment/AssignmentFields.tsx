@@ -29,13 +29,19 @@ export function AssignmentFields(): ReactElement {
         options={buildOptions(SURVEY_TYPE_LABELS)}
       />
       <SurveyorField />
-      <FormDateField control={control} name="dueDate" label="Due date" hint="Optional." />
+      <FormDateField
+        control={control}
+        name="dueDate"
+        label="Due date"
+        hint="Leave blank for no due date."
+      />
       <FormTextField
         multiline
         control={control}
         name="instructions"
         label="Instructions"
-        hint="Optional. Shown to the surveyor, and never in a report."
+        placeholder="Optional"
+        hint="Shown to the surveyor on site. Never included in reports, exports or emails."
       />
     </>
   );

@@ -5,7 +5,7 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Link } from '@/components/ui/Link';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
-import { formatCount } from '@/domain/formatting';
+import { formatPropertyCount } from '@/screens/admin/countText';
 
 const PAGE_SIZE = 100;
 
@@ -14,7 +14,7 @@ export function SkippedPropertiesList({ result }: { result: BulkAssignmentResult
   const { skippedCount, skippedProperties } = result;
   return (
     <>
-      <Notice tone="warning" title={`${formatCount(skippedCount, 'home')} skipped.`}>
+      <Notice tone="warning" title={`${formatPropertyCount(skippedCount)} skipped.`}>
         {`${skippedCount === 1 ? 'It already has' : 'Each already has'} an open survey of this type.`}
       </Notice>
       <Stack gap="sm">

@@ -1,19 +1,18 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { returnSurveyMutation } from '@/api/@tanstack/react-query.gen';
+import { returnSurvey } from '@/api';
 import { zSurveyReturn } from '@/api/zod.gen';
 import { FormTextField } from '@/components/forms/FormFields';
-import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { Notice } from '@/components/ui/Notice';
 import { splitAddress } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { useFormSubmission } from '@/screens/admin/hooks/useFormSubmission';
 
 import type { DecisionDialogProps } from './decisionDialogProps';
 import { isActiveSurveyor } from '../../surveyStates';
-
 
 export function ReturnSurveyDialog({
   review: { survey, surveyor },
@@ -23,25 +22,19 @@ export function ReturnSurveyDialog({
   const client = useApiClient();
   const { showMessage } = useSnackbar();
   const form = useZodForm(zSurveyReturn, { version: survey.version, comment: '' });
-  const surveyReturn = useMutation({
-    ...returnSurveyMutation(),
+  const submission = useFormSubmission(form, {
+    sendValues: (body) => returnSurvey({ client, path: { id: survey.id }, body }),
     onSuccess: () => {
       onDecided();
       showMessage(`Survey returned to ${surveyor.displayName}`);
     },
-    onError: (error) => applyFieldErrors(form, error),
   });
 
   return (
     <FormDialog
+      {...submission}
       title={`Return ${splitAddress(survey.property.address).addressLine}`}
       submitLabel="Return survey"
-      isDirty={form.formState.isDirty}
-      isBusy={surveyReturn.isPending}
-      error={surveyReturn.error}
-      onSubmit={form.handleSubmit((body) =>
-        surveyReturn.mutate({ client, path: { id: survey.id }, body }),
-      )}
       onClose={onClose}
     >
       {!isActiveSurveyor(surveyor) && (

@@ -4,7 +4,7 @@ import type { SurveyReview } from '@/api';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { ExportReportButton } from '@/screens/admin/exports/ExportReportButton';
+import { ExportReportButton } from '@/screens/admin/exports/components/ExportReportButton';
 
 import { ApproveSurveyDialog } from './ApproveSurveyDialog';
 import { NextSurveyButton } from './NextSurveyButton';

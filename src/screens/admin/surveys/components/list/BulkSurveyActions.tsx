@@ -5,10 +5,10 @@ import type { Selection } from '@/components/table/useSelection';
 import { Button } from '@/components/ui/Button';
 import { formatCount } from '@/domain/formatting';
 
-import { CancelSurveysDialog } from '../../CancelSurveysDialog';
 import type { SurveyChangeProps } from '../../hooks/useSurveyChange';
-import { ReassignSurveysDialog } from '../../ReassignSurveysDialog';
-import { RescheduleSurveysDialog } from '../../RescheduleSurveysDialog';
+import { CancelSurveysDialog } from '../changes/CancelSurveysDialog';
+import { ReassignSurveysDialog } from '../changes/ReassignSurveysDialog';
+import { RescheduleSurveysDialog } from '../changes/RescheduleSurveysDialog';
 
 interface BulkSurveyActionsProps {
   selection: Selection;

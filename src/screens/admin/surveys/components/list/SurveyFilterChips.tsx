@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 
 import { FilterChip } from '@/components/forms/FilterChip';
 import { buildOptions, type Option } from '@/components/forms/options';
-import { Row } from '@/components/ui/Stack';
 import { formatDate } from '@/domain/formatting';
 import { REPAIR_PRIORITY_LABELS } from '@/domain/labels';
 
 import { DATE_FILTER_LABELS, type FilterProps, FLAG_FILTER_LABELS } from './surveyFilters';
 
 /** The active filters that have no control of their own in the filter bar. */
-export function SurveyFilterChips({ filters, onChange }: FilterProps): ReactElement | null {
+export function SurveyFilterChips({ filters, onChange }: FilterProps): ReactElement {
   const chips: Option<keyof typeof filters>[] = buildOptions(FLAG_FILTER_LABELS).filter(
     ({ value }) => filters[value],
   );
@@ -27,14 +26,11 @@ export function SurveyFilterChips({ filters, onChange }: FilterProps): ReactElem
     chips.push({ value: 'propertyId', label: 'One property' });
   }
 
-  if (chips.length === 0) {
-    return null;
-  }
   return (
-    <Row wrap>
+    <>
       {chips.map(({ value, label }) => (
         <FilterChip key={value} label={label} onRemove={() => onChange({ [value]: undefined })} />
       ))}
-    </Row>
+    </>
   );
 }

@@ -5,19 +5,11 @@ import type { Column } from '@/components/table/columns';
 import { Badge } from '@/components/ui/Badge';
 import { DueDateBadge, StatusBadge } from '@/components/ui/DomainBadges';
 import { Row } from '@/components/ui/Stack';
-import { formatDate, formatPence, joinDetails, splitAddress } from '@/domain/formatting';
+import { formatDate, formatPence } from '@/domain/formatting';
 import { SURVEY_TYPE_LABELS } from '@/domain/labels';
+import { PropertyCell } from '@/screens/admin/components/PropertyCell';
 
 import { isSurveyOpen } from '../../surveyStates';
-import { CaptionedText } from '../CaptionedText';
-
-function renderProperty({ property }: SurveyListItem): ReactElement {
-  return (
-    <CaptionedText weight="medium" caption={joinDetails(property.postcode, property.reference)}>
-      {splitAddress(property.address).addressLine}
-    </CaptionedText>
-  );
-}
 
 function renderStatus(survey: SurveyListItem): ReactElement {
   return (
@@ -41,7 +33,12 @@ function renderDueDate(survey: SurveyListItem): ReactNode {
 }
 
 export const SURVEY_COLUMNS: Column<SurveyListItem>[] = [
-  { title: 'Property', sortKey: 'address', flex: 1.5, renderCell: renderProperty },
+  {
+    title: 'Property',
+    sortKey: 'address',
+    flex: 1.5,
+    renderCell: ({ property }) => <PropertyCell property={property} />,
+  },
   {
     title: 'Type',
     sortKey: 'type',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ElementFindingRecord, PreviousGrade } from '@/api';
+import { CaptionedText } from '@/components/table/CaptionedText';
 import type { Column } from '@/components/table/columns';
 import { Table } from '@/components/table/Table';
 import { Card } from '@/components/ui/Card';
@@ -8,10 +9,9 @@ import { GradeBadge } from '@/components/ui/DomainBadges';
 import { formatCount, joinDetails } from '@/domain/formatting';
 import { formatGrade, getElementLabel } from '@/domain/labels';
 
-import { useReview } from '../../hooks/useReview';
-import { CaptionedText } from '../CaptionedText';
 import { EmptyCard } from './EmptyCard';
 import { buildEvidenceColumns } from './evidenceColumns';
+import { useReview } from '../../hooks/useReview';
 
 interface ElementRow {
   label: string;

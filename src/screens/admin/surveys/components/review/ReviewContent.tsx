@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Row, Stack } from '@/components/ui/Stack';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
-
+import { SidePanelLayout } from '@/screens/admin/components/SidePanelLayout';
 
 import { ElementsCard } from './ElementsCard';
 import { HazardsCard } from './HazardsCard';
@@ -19,15 +18,7 @@ import { type Review, ReviewContext } from '../../hooks/useReview';
 export function ReviewContent({ review }: { review: Review }): ReactElement {
   const { isWide } = useBreakpoints();
   const { survey, rejectedWork } = review;
-  const findingCards = (
-    <>
-      {survey.type === 'stock_condition' && <ElementsCard />}
-      {survey.type === 'damp_mould' && <RoomsCard />}
-      <RepairsCard />
-      <SurveyPhotosCard />
-      <NoAccessVisitsCard />
-    </>
-  );
+  const historyCard = <HistoryCard surveyId={survey.id} />;
 
   return (
     <ReviewContext value={review}>
@@ -35,19 +26,22 @@ export function ReviewContent({ review }: { review: Review }): ReactElement {
         <RejectedWorkAlert key={work.surveyorId} work={work} />
       ))}
       <StatusNotices />
-      <Row gap="lg" align="flex-start">
-        {isWide && (
-          <Stack gap="lg" flex={5}>
-            {findingCards}
-          </Stack>
-        )}
-        <Stack gap="lg" flex={2}>
-          <SummaryCard />
-          <HazardsCard />
-          {!isWide && findingCards}
-          <HistoryCard surveyId={survey.id} />
-        </Stack>
-      </Row>
+      <SidePanelLayout
+        panel={
+          <>
+            <SummaryCard />
+            <HazardsCard />
+            {isWide && historyCard}
+          </>
+        }
+      >
+        {survey.type === 'stock_condition' && <ElementsCard />}
+        {survey.type === 'damp_mould' && <RoomsCard />}
+        <RepairsCard />
+        <SurveyPhotosCard />
+        <NoAccessVisitsCard />
+        {!isWide && historyCard}
+      </SidePanelLayout>
     </ReviewContext>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { DampFindingRecord } from '@/api';
+import { CaptionedText } from '@/components/table/CaptionedText';
 import type { Column } from '@/components/table/columns';
 import { Table } from '@/components/table/Table';
 import { Card } from '@/components/ui/Card';
@@ -8,10 +9,9 @@ import { SeverityBadge } from '@/components/ui/DomainBadges';
 import { formatCount, joinDetails } from '@/domain/formatting';
 import { DAMP_CAUSE_LABELS } from '@/domain/labels';
 
-import { useReview } from '../../hooks/useReview';
-import { CaptionedText } from '../CaptionedText';
 import { EmptyCard } from './EmptyCard';
 import { buildEvidenceColumns } from './evidenceColumns';
+import { useReview } from '../../hooks/useReview';
 
 function renderRoom({ room, severity, cause }: DampFindingRecord): ReactElement {
   const caption = severity === 'none' ? '' : `Cause: ${DAMP_CAUSE_LABELS[cause].toLowerCase()}`;

@@ -12,7 +12,7 @@ export function StatusNotices(): ReactElement {
   return (
     <>
       {survey.property.deleted && (
-        <Notice tone="neutral" icon="delete" title="This property has been deleted.">
+        <Notice tone="neutral" icon="delete" title="This property is deleted.">
           Its surveys count in no figures until it is restored.
         </Notice>
       )}

@@ -1,4 +1,3 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { SurveyDetail } from '@/api';
@@ -9,8 +8,8 @@ import { Link } from '@/components/ui/Link';
 import { Stack } from '@/components/ui/Stack';
 import { formatDate, formatPence } from '@/domain/formatting';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
-import { ExportReportButton } from '@/screens/admin/exports/ExportReportButton';
-import type { AdminStackParams } from '@/screens/routes';
+import { ExportReportButton } from '@/screens/admin/exports/components/ExportReportButton';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 
 import { SurveyChangeActions } from './SurveyChangeActions';
 import { useReview } from '../../hooks/useReview';
@@ -28,7 +27,7 @@ function PhotoCountBadge({ survey }: { survey: SurveyDetail }): ReactElement {
 }
 
 export function SummaryCard(): ReactElement {
-  const navigation = useNavigation<NavigationProp<AdminStackParams>>();
+  const navigation = useAdminNavigation();
   const { survey, surveyor, formerSurveyors } = useReview();
   const { isPhone } = useBreakpoints();
   const details = {
@@ -46,7 +45,7 @@ export function SummaryCard(): ReactElement {
       title="Survey"
       trailing={
         <Link
-          label="View property"
+          label="Open property"
           onPress={() => navigation.navigate('PropertyDetail', { propertyId: survey.propertyId })}
         />
       }

@@ -7,11 +7,11 @@ import { Row } from '@/components/ui/Stack';
 import { splitAddress } from '@/domain/formatting';
 import { palette, space } from '@/theme/tokens';
 
-import { CancelSurveysDialog } from '../../CancelSurveysDialog';
 import type { SurveyChangeProps } from '../../hooks/useSurveyChange';
-import { ReassignSurveysDialog } from '../../ReassignSurveysDialog';
-import { RescheduleSurveysDialog } from '../../RescheduleSurveysDialog';
 import { isSurveyOpen } from '../../surveyStates';
+import { CancelSurveysDialog } from '../changes/CancelSurveysDialog';
+import { ReassignSurveysDialog } from '../changes/ReassignSurveysDialog';
+import { RescheduleSurveysDialog } from '../changes/RescheduleSurveysDialog';
 
 export function SurveyChangeActions({ survey }: { survey: SurveyDetail }): ReactElement {
   const [openDialog, setOpenDialog] = useState<'reassign' | 'reschedule' | 'cancel' | null>(null);

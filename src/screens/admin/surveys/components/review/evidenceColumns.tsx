@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RemotePhotoStrip } from '@/components/photos/RemotePhotoStrip';
+import { CaptionedText } from '@/components/table/CaptionedText';
 import type { Column } from '@/components/table/columns';
 import { formatDate } from '@/domain/formatting';
 import { getRecordLabel } from '@/domain/recordLabels';
@@ -9,7 +10,6 @@ import type { SurveyRecord } from '@/domain/surveyRecords';
 
 import type { Review } from '../../hooks/useReview';
 import { describeAuthorship } from '../../recordText';
-import { CaptionedText } from '../CaptionedText';
 
 /** Returns null when `record` has no photos, so that a phone's card omits the row. */
 export function renderRecordPhotos(

@@ -6,9 +6,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { EmptyView } from '@/components/ui/StateViews';
 import { formatCsv } from '@/domain/importFiles';
 
-import { DownloadCsvButton } from './components/DownloadCsvButton';
-import { MAX_FILE_MEGABYTES } from './hooks/useImportFile';
-import type { ImportFormat } from './importFormat';
+import { DownloadCsvButton } from './DownloadCsvButton';
+import { MAX_FILE_MEGABYTES } from '../hooks/useImportFile';
+import type { ImportFormat } from '../importFormat';
 
 interface ChooseFileViewProps {
   format: ImportFormat;

@@ -1,20 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import type { PropertySelection } from '@/api';
-import { assignSurveysMutation } from '@/api/@tanstack/react-query.gen';
+import { type PropertySelection, assignSurveys, type BulkAssignmentResult } from '@/api';
 import { zBulkAssignment } from '@/api/zod.gen';
-import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { formatCount } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { formatPropertyCount } from '@/screens/admin/countText';
+import { useFormSubmission } from '@/screens/admin/hooks/useFormSubmission';
 
-import { AssignmentFields, DEFAULT_ASSIGNMENT } from './components/assignment/AssignmentFields';
-import { SkippedPropertiesList } from './components/assignment/SkippedPropertiesList';
+import { AssignmentFields, DEFAULT_ASSIGNMENT } from './AssignmentFields';
+import { SkippedPropertiesList } from './SkippedPropertiesList';
 
 const formSchema = zBulkAssignment.omit({ selection: true });
 
@@ -39,43 +39,38 @@ export function AssignSurveysDialog({
   const client = useApiClient();
   const { showMessage } = useSnackbar();
   const form = useZodForm(formSchema, DEFAULT_ASSIGNMENT);
-  const assignment = useMutation({
-    ...assignSurveysMutation(),
-    onSuccess: ({ createdCount, skippedCount }) => {
+  const [partialResult, setPartialResult] = useState<BulkAssignmentResult>();
+  const submission = useFormSubmission(form, {
+    sendValues: (values) => assignSurveys({ client, body: { ...values, selection } }),
+    onSuccess: ({ data: result }) => {
       onAssigned?.();
-      if (skippedCount === 0) {
+      if (result.skippedCount > 0) {
+        setPartialResult(result);
+      } else {
         onClose();
-        showMessage(describeCreatedCount(createdCount));
+        showMessage(describeCreatedCount(result.createdCount));
       }
     },
   });
 
-  if (assignment.isSuccess) {
+  if (partialResult) {
     return (
       <Dialog
-        title={describeCreatedCount(assignment.data.createdCount)}
+        title={describeCreatedCount(partialResult.createdCount)}
         maxWidth={560}
         actions={<Button label="Done" onPress={onClose} />}
         onClose={onClose}
       >
-        <SkippedPropertiesList result={assignment.data} />
+        <SkippedPropertiesList result={partialResult} />
       </Dialog>
     );
   }
   return (
     <FormDialog
-      title={`Assign surveys to ${formatCount(propertyCount, 'home')}`}
-      subtitle="A home that already has an open survey of this type is skipped."
+      {...submission}
+      title={`Assign surveys to ${formatPropertyCount(propertyCount)}`}
+      subtitle="A property that already has an open survey of this type is skipped."
       submitLabel="Assign surveys"
-      isDirty={form.formState.isDirty}
-      isBusy={assignment.isPending}
-      error={assignment.error}
-      onSubmit={form.handleSubmit((values) =>
-        assignment.mutate(
-          { client, body: { ...values, selection } },
-          { onError: (error) => applyFieldErrors(form, error) },
-        ),
-      )}
       onClose={onClose}
     >
       <FormProvider {...form}>

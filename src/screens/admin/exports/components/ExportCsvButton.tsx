@@ -4,8 +4,8 @@ import type { ExportHazardCasesData, ExportPropertiesData, ExportSurveysData } f
 import { Button } from '@/components/ui/Button';
 import { useSnackbar } from '@/hooks/useSnackbar';
 
-import { SurveyExportDialog } from './components/SurveyExportDialog';
-import { useCsvExport } from './hooks/useCsvExport';
+import { SurveyExportDialog } from './SurveyExportDialog';
+import { useCsvExport } from '../hooks/useCsvExport';
 
 type ExportCsvButtonProps =
   | { list: 'surveys'; filter: ExportSurveysData['query'] }

@@ -8,9 +8,9 @@ import { EmptyView } from '@/components/ui/StateViews';
 import { classifyError } from '@/core/transport/requestFailure';
 import { formatInteger } from '@/domain/formatting';
 
-import { MappingCard } from './components/MappingCard';
-import type { ImportPreview } from './hooks/useImportPreview';
-import type { ImportFormat, ImportReport } from './importFormat';
+import { MappingCard } from './MappingCard';
+import type { ImportPreview } from '../hooks/useImportPreview';
+import type { ImportFormat, ImportReport } from '../importFormat';
 import { RowMessageTables } from './RowMessageTables';
 
 interface ImportPreviewViewProps<Report> {

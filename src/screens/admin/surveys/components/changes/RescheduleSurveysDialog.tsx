@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { type SurveyUpdate, updateSurveys } from '@/api';
+import { updateSurveys } from '@/api';
 import { zSurveyUpdate } from '@/api/zod.gen';
 import { FormDateField } from '@/components/forms/FormFields';
-import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { useApiClient } from '@/hooks/useActiveSession';
 
-import { type SurveyChangeProps, useSurveyChange } from './hooks/useSurveyChange';
+import { type SurveyChangeProps, useSurveyChange } from '../../hooks/useSurveyChange';
 
 const formSchema = zSurveyUpdate.pick({ dueDate: true });
 
@@ -19,19 +19,17 @@ export function RescheduleSurveysDialog(
   const client = useApiClient();
   const form = useZodForm(formSchema, { dueDate: initialDueDate });
   const dueDate = useWatch({ control: form.control, name: 'dueDate' });
-  const change = useSurveyChange(props, 'rescheduled', (values: SurveyUpdate) =>
-    updateSurveys({ client, body: { ...values, selection }, throwOnError: true }),
-  );
+  const submission = useSurveyChange(form, {
+    ...props,
+    pastTense: 'rescheduled',
+    sendValues: (values) => updateSurveys({ client, body: { ...values, selection } }),
+  });
 
   return (
     <FormDialog
+      {...submission}
       title={`Reschedule ${subject}`}
       submitLabel={dueDate ? 'Reschedule' : 'Remove due date'}
-      isBusy={change.isPending}
-      error={change.error}
-      onSubmit={form.handleSubmit((values) =>
-        change.mutate(values, { onError: (error) => applyFieldErrors(form, error) }),
-      )}
       onClose={onClose}
     >
       <FormDateField control={form.control} name="dueDate" label="Due date" />

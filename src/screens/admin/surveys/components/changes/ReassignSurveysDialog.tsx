@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { type SurveyUpdate, updateSurveys } from '@/api';
+import { updateSurveys } from '@/api';
 import { zNewSurvey } from '@/api/zod.gen';
 import { useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { Notice } from '@/components/ui/Notice';
 import { useApiClient } from '@/hooks/useActiveSession';
 
-import { SurveyorField } from './components/assignment/SurveyorField';
-import { type SurveyChangeProps, useSurveyChange } from './hooks/useSurveyChange';
+import { type SurveyChangeProps, useSurveyChange } from '../../hooks/useSurveyChange';
+import { SurveyorField } from '../assignment/SurveyorField';
 
 const formSchema = zNewSurvey.pick({ surveyorId: true });
 
@@ -19,17 +19,17 @@ export function ReassignSurveysDialog(
   const { selection, subject, excludedSurveyorId, onClose } = props;
   const client = useApiClient();
   const form = useZodForm(formSchema, { surveyorId: '' });
-  const change = useSurveyChange(props, 'reassigned', (values: SurveyUpdate) =>
-    updateSurveys({ client, body: { ...values, selection }, throwOnError: true }),
-  );
+  const submission = useSurveyChange(form, {
+    ...props,
+    pastTense: 'reassigned',
+    sendValues: (values) => updateSurveys({ client, body: { ...values, selection } }),
+  });
 
   return (
     <FormDialog
+      {...submission}
       title={`Reassign ${subject}`}
       submitLabel="Reassign"
-      isBusy={change.isPending}
-      error={change.error}
-      onSubmit={form.handleSubmit((values) => change.mutate(values))}
       onClose={onClose}
     >
       <FormProvider {...form}>

@@ -1,14 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { PropertySelectionFilter } from '@/api';
 import { Checkbox } from '@/components/forms/Checkbox';
+import { Field } from '@/components/forms/Field';
 import { SelectField } from '@/components/forms/SelectField';
 import type { ListControls } from '@/components/table/useListParams';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { FormDialog } from '@/components/ui/FormDialog';
 import { QueryView } from '@/components/ui/QueryView';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Stack } from '@/components/ui/Stack';
 import { formatGrade, GRADES } from '@/domain/labels';
 import { useReferenceData } from '@/hooks/useReferenceData';
 
@@ -24,23 +23,41 @@ const GRADE_OPTIONS = [
   ...GRADES.map((grade) => ({ value: String(grade), label: formatGrade(grade) })),
 ];
 
-interface ConditionFilterDialogProps {
+interface PropertyFilterDialogProps {
   list: ListControls<PropertySelectionFilter>;
   onClose: () => void;
 }
 
-export function ConditionFilterDialog({
-  list: { filters, setFilters },
-  onClose,
-}: ConditionFilterDialogProps): ReactElement {
+export function PropertyFilterDialog({ list, onClose }: PropertyFilterDialogProps): ReactElement {
   const referenceData = useReferenceData();
+  const [filters, setFilters] = useState(list.filters);
+
+  function changeFilters(changes: PropertySelectionFilter): void {
+    setFilters({ ...filters, ...changes });
+  }
+
+  function applyFilters(): void {
+    list.setFilters(filters);
+    onClose();
+  }
 
   return (
-    <Dialog
-      title="Filter by condition"
-      actions={<Button label="Done" onPress={onClose} />}
+    <FormDialog
+      title="More filters"
+      submitLabel="Apply filters"
+      onSubmit={applyFilters}
       onClose={onClose}
     >
+      <Field label="Show only">
+        {CONDITION_FLAGS.map(({ name, label }) => (
+          <Checkbox
+            key={name}
+            label={label}
+            value={Boolean(filters[name])}
+            onChange={(isChecked) => changeFilters({ [name]: isChecked })}
+          />
+        ))}
+      </Field>
       <QueryView query={referenceData} skeleton={<Skeleton />}>
         {({ elements }) => (
           <SelectField
@@ -50,7 +67,7 @@ export function ConditionFilterDialog({
               ...elements.map(({ key, label }) => ({ value: key, label })),
             ]}
             value={filters.element ?? ''}
-            onChange={(element) => setFilters(element ? { element } : NO_ELEMENT_FILTER)}
+            onChange={(element) => changeFilters(element ? { element } : NO_ELEMENT_FILTER)}
           />
         )}
       </QueryView>
@@ -60,18 +77,8 @@ export function ConditionFilterDialog({
         options={GRADE_OPTIONS}
         value={String(filters.grade ?? '')}
         disabled={!filters.element}
-        onChange={(grade) => setFilters({ grade })}
+        onChange={(grade) => changeFilters({ grade: grade ? Number(grade) : null })}
       />
-      <Stack gap="none">
-        {CONDITION_FLAGS.map(({ name, label }) => (
-          <Checkbox
-            key={name}
-            label={label}
-            value={Boolean(filters[name])}
-            onChange={(isChecked) => setFilters({ [name]: isChecked || null })}
-          />
-        ))}
-      </Stack>
-    </Dialog>
+    </FormDialog>
   );
 }

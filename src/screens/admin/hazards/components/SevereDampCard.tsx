@@ -1,4 +1,3 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,15 +10,15 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { EmptyView } from '@/components/ui/StateViews';
 import { formatInteger } from '@/domain/formatting';
 import { describeDampRooms } from '@/domain/hazardCases';
-import type { AdminStackParams } from '@/screens/routes';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 
-import { DeadlineBadge } from './components/DeadlineBadge';
-import { useHazardCaseOverview } from './hooks/useHazardCaseOverview';
+import { DeadlineBadge } from './DeadlineBadge';
+import { useHazardCaseOverview } from '../hooks/useHazardCaseOverview';
 
 const SKELETON_WIDTHS = ['70%', '55%', '65%'] as const;
 
 export function SevereDampCard(): ReactElement {
-  const navigation = useNavigation<NavigationProp<AdminStackParams>>();
+  const navigation = useAdminNavigation();
   const query = useHazardCaseOverview();
   const propertyCount = query.data?.severeDampPropertyCount ?? 0;
 

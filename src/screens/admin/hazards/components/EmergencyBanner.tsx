@@ -1,4 +1,3 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { HazardCaseSummary } from '@/api';
@@ -6,9 +5,9 @@ import { Notice } from '@/components/ui/Notice';
 import { formatCount, splitAddress } from '@/domain/formatting';
 import { describeDueTime } from '@/domain/hazardCases';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import type { AdminStackParams } from '@/screens/routes';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 
-import { useHazardCaseOverview } from './hooks/useHazardCaseOverview';
+import { useHazardCaseOverview } from '../hooks/useHazardCaseOverview';
 
 function describeEmergency(
   { title, property }: HazardCaseSummary,
@@ -22,7 +21,7 @@ function describeEmergency(
 
 /** Renders nothing unless an open emergency has yet to be made safe. */
 export function EmergencyBanner(): ReactElement | null {
-  const navigation = useNavigation<NavigationProp<AdminStackParams>>();
+  const navigation = useAdminNavigation();
   const { data: overview } = useHazardCaseOverview();
   const now = useCurrentTime();
 

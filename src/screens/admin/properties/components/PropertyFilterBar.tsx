@@ -11,9 +11,9 @@ import { joinDetails } from '@/domain/formatting';
 import { formatGrade, getElementLabel, PROPERTY_TYPE_LABELS } from '@/domain/labels';
 import { useReferenceData } from '@/hooks/useReferenceData';
 
-import { CONDITION_FLAGS, ConditionFilterDialog, NO_ELEMENT_FILTER } from './ConditionFilterDialog';
+import { CONDITION_FLAGS, PropertyFilterDialog, NO_ELEMENT_FILTER } from './PropertyFilterDialog';
 
-export function PropertyFilters({
+export function PropertyFilterBar({
   list,
 }: {
   list: ListControls<PropertySelectionFilter>;
@@ -45,8 +45,7 @@ export function PropertyFilters({
         onChange={(deleted) => setFilters({ deleted })}
       />
       <Button
-        label="Condition"
-        accessibilityLabel="Filter by condition"
+        label="More filters"
         icon="filter-variant"
         variant="outlined"
         onPress={() => setIsDialogOpen(true)}
@@ -57,7 +56,7 @@ export function PropertyFilters({
       {CONDITION_FLAGS.filter(({ name }) => filters[name]).map(({ name, label }) => (
         <FilterChip key={name} label={label} onRemove={() => setFilters({ [name]: null })} />
       ))}
-      {isDialogOpen && <ConditionFilterDialog list={list} onClose={() => setIsDialogOpen(false)} />}
+      {isDialogOpen && <PropertyFilterDialog list={list} onClose={() => setIsDialogOpen(false)} />}
     </FilterBar>
   );
 }

@@ -31,7 +31,7 @@ const formSchema = zStrictSurveyFilter
     error: RANGE_ERROR,
   });
 
-export function MoreFiltersDialog({
+export function SurveyFilterDialog({
   filters,
   onChange,
   onClose,

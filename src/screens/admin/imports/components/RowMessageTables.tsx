@@ -6,8 +6,8 @@ import { formatCount, formatInteger } from '@/domain/formatting';
 import { formatErrorReport } from '@/domain/importFiles';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 
-import { DownloadCsvButton } from './components/DownloadCsvButton';
-import type { ImportFormat, ImportReport } from './importFormat';
+import { DownloadCsvButton } from './DownloadCsvButton';
+import type { ImportFormat, ImportReport } from '../importFormat';
 import { ReportTable } from './ReportTable';
 
 const PAGE_SIZE = 10;

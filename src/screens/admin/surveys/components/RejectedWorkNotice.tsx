@@ -1,4 +1,3 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
@@ -8,16 +7,16 @@ import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { formatInteger, splitAddress } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
-import type { AdminStackParams } from '@/screens/routes';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 
-import { describeRejectedWork, getRejectedWorkTone } from './rejectedWork';
+import { describeRejectedWork, getRejectedWorkTone } from '../rejectedWork';
 
 const VISIBLE_COUNT = 3;
 
 /** Lists work that devices hold and the server rejected. Renders nothing when there is none. */
 export function RejectedWorkNotice(): ReactElement | null {
   const client = useApiClient();
-  const navigation = useNavigation<NavigationProp<AdminStackParams>>();
+  const navigation = useAdminNavigation();
   const { data, isLoadingError, refetch } = useQuery(
     listRejectedWorkOptions({ client, query: { pageSize: VISIBLE_COUNT } }),
   );

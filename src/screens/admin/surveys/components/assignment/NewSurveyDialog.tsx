@@ -1,20 +1,18 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 
-import type { PropertySummary } from '@/api';
-import { createSurveyMutation } from '@/api/@tanstack/react-query.gen';
+import { type PropertySummary, createSurvey } from '@/api';
 import { zNewSurvey } from '@/api/zod.gen';
-import { applyFieldErrors, useZodForm } from '@/components/forms/useZodForm';
+import { useZodForm } from '@/components/forms/useZodForm';
 import { FormDialog } from '@/components/ui/FormDialog';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
-import type { AdminStackParams } from '@/screens/routes';
+import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
+import { useFormSubmission } from '@/screens/admin/hooks/useFormSubmission';
 
-import { AssignmentFields, DEFAULT_ASSIGNMENT } from './components/assignment/AssignmentFields';
-import { OpenSurveyWarning } from './components/assignment/OpenSurveyWarning';
-import { PropertySearch } from './components/assignment/PropertySearch';
+import { AssignmentFields, DEFAULT_ASSIGNMENT } from './AssignmentFields';
+import { OpenSurveyWarning } from './OpenSurveyWarning';
+import { PropertySearch } from './PropertySearch';
 
 interface NewSurveyDialogProps {
   /** Replaces the property search. */
@@ -24,13 +22,13 @@ interface NewSurveyDialogProps {
 
 export function NewSurveyDialog({ property, onClose }: NewSurveyDialogProps): ReactElement {
   const client = useApiClient();
-  const navigation = useNavigation<NavigationProp<AdminStackParams>>();
+  const navigation = useAdminNavigation();
   const { showMessage } = useSnackbar();
   const form = useZodForm(zNewSurvey, { ...DEFAULT_ASSIGNMENT, propertyId: property?.id ?? '' });
   const { field, fieldState } = useController({ control: form.control, name: 'propertyId' });
-  const creation = useMutation({
-    ...createSurveyMutation(),
-    onSuccess: ({ id }) => {
+  const submission = useFormSubmission(form, {
+    sendValues: (body) => createSurvey({ client, body }),
+    onSuccess: ({ data: { id } }) => {
       onClose();
       showMessage('Survey assigned', {
         label: 'Open',
@@ -41,15 +39,10 @@ export function NewSurveyDialog({ property, onClose }: NewSurveyDialogProps): Re
 
   return (
     <FormDialog
+      {...submission}
       title="New survey"
       subtitle={property?.address}
       submitLabel="Create survey"
-      isDirty={form.formState.isDirty}
-      isBusy={creation.isPending}
-      error={creation.error}
-      onSubmit={form.handleSubmit((body) =>
-        creation.mutate({ client, body }, { onError: (error) => applyFieldErrors(form, error) }),
-      )}
       onClose={onClose}
     >
       <FormProvider {...form}>
@@ -59,7 +52,7 @@ export function NewSurveyDialog({ property, onClose }: NewSurveyDialogProps): Re
             onChange={field.onChange}
           />
         )}
-        {!creation.isPending && <OpenSurveyWarning />}
+        {!submission.isBusy && <OpenSurveyWarning />}
         <AssignmentFields />
       </FormProvider>
     </FormDialog>
