@@ -18,10 +18,15 @@ async function waitForPaint() {
 }
 
 /** Saves the page as `screenshots/<area>/<name>-<width>.png` at each of the area's viewports. */
-export async function captureState(page: Page, area: keyof typeof VIEWPORTS, name: string) {
+export async function captureState(
+  page: Page,
+  area: keyof typeof VIEWPORTS,
+  name: string,
+  extraViewports: ViewportSize[] = [],
+) {
   const initialViewport = page.viewportSize()!;
   await page.mouse.move(0, 0);
-  for (const viewport of VIEWPORTS[area]) {
+  for (const viewport of [...VIEWPORTS[area], ...extraViewports]) {
     await page.setViewportSize(viewport);
     await page.evaluate(waitForPaint);
     await page.screenshot({

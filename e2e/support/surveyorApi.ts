@@ -1,6 +1,13 @@
+import { buildJpegBytes } from '@test/fakePhotoFileStore';
 import { randomUUID } from 'node:crypto';
 
-import { pushOps, type PushRequest, type SurveyDetail, type SurveyStatus } from '@/api';
+import {
+  pushOps,
+  type PushRequest,
+  type SurveyDetail,
+  type SurveyStatus,
+  uploadPhoto,
+} from '@/api';
 import type { Client } from '@/api/client';
 import type { RecordEntity, SurveyRecord } from '@/domain/surveyRecords';
 import { buildRecord } from '@test/builders';
@@ -24,6 +31,18 @@ export class SurveyorApi {
     await this.startSurvey(surveyId);
     await this.pushOp(entity, record.id, record);
     return record;
+  }
+
+  /** Adds a survey-level photo and uploads its file. */
+  async uploadPhoto(surveyId: string) {
+    const { id: photoId, takenAt } = await this.pushRecord('photo', surveyId);
+    const file = new File([new Uint8Array(buildJpegBytes(photoId))], 'photo.jpg', {
+      type: 'image/jpeg',
+    });
+    await uploadPhoto({
+      client: this.client,
+      body: { photoId, surveyId, takenAt, byteCount: file.size, file },
+    });
   }
 
   /** Grades every element that has no finding as 2. Other survey types need their records first. */

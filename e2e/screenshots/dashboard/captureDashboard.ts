@@ -1,0 +1,36 @@
+import type { Page, ViewportSize } from '@playwright/test';
+
+import { clickButton, waitForContent } from '../../support/adminActions';
+import { captureState } from '../captureState';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+export async function captureView(page: Page, name: string, extraViewports: ViewportSize[] = []) {
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await captureState(page, 'dashboard', name, extraViewports);
+}
+
+/** A main page is also captured at phone width. */
+export function captureMainPage(page: Page, name: string) {
+  return captureView(page, name, [PHONE_VIEWPORT]);
+}
+
+/** Opens a dialog with the button `buttonName`, captures it and closes it. */
+export async function captureDialog(page: Page, buttonName: string | RegExp, name: string) {
+  await clickButton(page, buttonName);
+  await page.getByRole('dialog').waitFor();
+  await waitForContent(page);
+  await captureView(page, name);
+  await page.keyboard.press('Escape');
+}
+
+export async function captureText(page: Page, text: string | RegExp, name: string) {
+  await page.getByText(text).first().waitFor();
+  await captureView(page, name);
+}
+
+/** Captures the open dialog once it shows an error. */
+export async function captureDialogError(page: Page, name: string) {
+  await page.getByRole('dialog').getByRole('alert').first().waitFor();
+  await captureView(page, name);
+}
