@@ -23,7 +23,7 @@ from dev.demo_data.survey_plans import (
     plan_unapproved_surveys,
 )
 from gable.core.database import SessionFactory
-from gable.core.query_plans import enable_plan_reuse
+from gable.core.queries import enable_plan_reuse
 from gable.features.portfolio.conditions import adjust_condition_counts, insert_property_conditions
 from gable.models.properties import Property
 from gable.models.surveys import Survey

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
-from gable.core.id_parameters import match_id_parameter
+from gable.core.queries import match_id_parameter
 from gable.models.surveys import Survey
 from gable.models.sync import ChangeCounter
 

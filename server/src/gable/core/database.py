@@ -1,9 +1,7 @@
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from uuid import UUID
 
 import asyncpg
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -44,8 +42,3 @@ async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactor
         yield create_session_factory(engine)
     finally:
         await engine.dispose()
-
-
-def match_any_id(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Build `column = ANY(ids)`, which binds one parameter where IN binds one for each id."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))

@@ -24,7 +24,7 @@ class Survey(Base):
         Index(None, "org_id", "status", "completed_at"),
         Index(None, "org_id", "created_at"),
         Index(None, "surveyor_id", "created_at"),
-        # Its keys repeat, so it is small, and a count reads it in place of the table.
+        # Deduplication keeps this index small, and counts use an index-only scan of it.
         Index(None, "org_id", "status", "type", postgresql_where=text("cancelled_at IS NULL")),
     )
 

@@ -15,7 +15,7 @@ MAX_LINE_NUMBER = 1_048_576
 
 def read_body_rows(header: Header, mapping: ColumnMapping, *, max_row_count: int) -> Iterator[Row]:
     cell_counts = (len(cells) for _, cells in iterate_body(header, max_row_count))
-    usual_cell_count = min(multimode(cell_counts), default=0)
+    modal_cell_count = min(multimode(cell_counts), default=0)
     column_indexes = {
         field_name: [header.column_names.index(name) for name in column_names]
         for field_name, column_names in mapping.items()
@@ -27,7 +27,7 @@ def read_body_rows(header: Header, mapping: ColumnMapping, *, max_row_count: int
         values = map_cells(cells, column_indexes)
         # A paginated export repeats its header.
         if values != header_values:
-            alignment_error = describe_misalignment(cells, header, usual_cell_count)
+            alignment_error = describe_misalignment(cells, header, modal_cell_count)
             yield Row(line_number, values, alignment_error)
 
 
@@ -60,7 +60,7 @@ def map_cells(cells: Sequence[Cell], column_indexes: dict[str, list[int]]) -> di
 
 
 def describe_misalignment(
-    cells: Sequence[Cell], header: Header, usual_cell_count: int
+    cells: Sequence[Cell], header: Header, modal_cell_count: int
 ) -> str | None:
     """Detect the two CSV quoting faults that parse without an error."""
     delimiter = header.sheet.delimiter
@@ -68,7 +68,7 @@ def describe_misalignment(
     if delimiter is None:
         return None
     # An unquoted delimiter shifts the cells after it: 1,250.00 would be read as 1.
-    if len(cells) > max(column_count, usual_cell_count) or has_content(cells[column_count:]):
+    if len(cells) > max(column_count, modal_cell_count) or has_content(cells[column_count:]):
         return (
             "This row has more cells than the header. "
             "Put quotation marks round any value that contains the separator."

@@ -13,7 +13,7 @@ FORCED_TEXT_PATTERN = re.compile(r"""="(.*)"|'([^']*)""")
 
 
 def build_identifier_key(identifier: str) -> str:
-    """Drop letter case and leading zeros, which spreadsheets change without being asked."""
+    """Drop letter case and leading zeros, which spreadsheets change automatically."""
     return identifier.casefold().lstrip("0")
 
 

@@ -1,9 +1,8 @@
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
-from gable.core.database import match_any_id
-from gable.core.query_plans import enable_plan_reuse
+from gable.core.queries import count_rows, enable_plan_reuse, match_any_id
 from gable.features.bulk_work.limits import MAX_BULK_SURVEY_COUNT, check_survey_count
 from gable.features.bulk_work.schemas import BulkAssignment, BulkAssignmentResult
 from gable.features.properties.selection import build_selection_conditions, lock_selected_properties
@@ -21,8 +20,7 @@ async def assign_surveys(
         Survey.property_id == Property.id, Survey.type == assignment.type, build_open_condition()
     )
     # Counting first refuses an oversized selection without locking it.
-    count_result = await session.execute(select(func.count()).where(*conditions, ~has_open_survey))
-    check_survey_count(count_result.scalar_one())
+    check_survey_count(await count_rows(session, Property, *conditions, ~has_open_survey))
 
     locked_ids = await lock_selected_properties(
         session, org_id=caller.org_id, selection=assignment.selection

@@ -10,7 +10,7 @@ from gable.models.enums import Role
 
 
 class Subscription:
-    """One socket's unsent topics. Repeats are merged, so a slow client uses bounded memory."""
+    """One socket's pending topics. Repeats are merged, so a slow client uses bounded memory."""
 
     def __init__(self, caller: Caller) -> None:
         self.caller = caller

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.core.clock import UK_TIME_ZONE
-from gable.core.database import match_any_id
+from gable.core.queries import match_any_id
 from gable.mail.message import MailMessage
 from gable.mail.queue import enqueue_mail
 from gable.models.accounts import User

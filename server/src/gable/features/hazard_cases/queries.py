@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gable.core.database import match_any_id
+from gable.core.queries import count_rows, match_any_id
 from gable.features.hazard_cases.schemas import (
     HazardCaseFilter,
     HazardCaseListQuery,
@@ -43,11 +43,6 @@ def build_case_conditions(
     return conditions
 
 
-async def count_cases(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
-    result = await session.execute(select(func.count()).select_from(HazardCase).where(*conditions))
-    return result.scalar_one()
-
-
 async def list_hazard_cases(
     session: AsyncSession, *, org_id: UUID, query: HazardCaseListQuery
 ) -> Page[HazardCaseSummary]:
@@ -55,7 +50,9 @@ async def list_hazard_cases(
     items = await load_case_summaries(
         session, *conditions, limit=query.page_size, offset=query.offset
     )
-    return Page[HazardCaseSummary](items=items, total_count=await count_cases(session, *conditions))
+    return Page[HazardCaseSummary](
+        items=items, total_count=await count_rows(session, HazardCase, *conditions)
+    )
 
 
 async def list_severe_damp_case_ids(session: AsyncSession, *, org_id: UUID) -> list[UUID]:
@@ -80,8 +77,8 @@ async def get_overview(session: AsyncSession, *, org_id: UUID) -> HazardCaseOver
     emergencies = await load_case_summaries(session, *emergency_conditions, limit=1)
     damp_case_ids = await list_severe_damp_case_ids(session, org_id=org_id)
     return HazardCaseOverview(
-        open_count=await count_cases(session, *open_conditions),
-        emergency_count=await count_cases(session, *emergency_conditions),
+        open_count=await count_rows(session, HazardCase, *open_conditions),
+        emergency_count=await count_rows(session, HazardCase, *emergency_conditions),
         next_emergency=emergencies[0] if emergencies else None,
         severe_damp_property_count=len(damp_case_ids),
         severe_damp_cases=await load_case_summaries(

@@ -7,12 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gable.authorization.caller import Caller
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
 from gable.core.clock import get_current_time
-from gable.core.database import match_any_id
 from gable.core.errors import ConflictError, NotFoundError
-from gable.features.hazard_cases.finding_labels import build_finding_labels
+from gable.core.queries import match_any_id
 from gable.features.hazard_cases.schemas import HazardCaseDetail, HazardCaseProgress
 from gable.features.hazard_cases.summaries import load_case_summaries
 from gable.features.surveys.details import get_survey_detail
+from gable.features.surveys.finding_labels import build_finding_labels
 from gable.models.accounts import User
 from gable.models.hazard_cases import HazardCase
 from gable.schemas.records import BaseRecord

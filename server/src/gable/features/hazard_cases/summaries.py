@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, join, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gable.core.database import match_any_id
+from gable.core.queries import match_any_id
 from gable.features.hazard_cases.finding_changes import FindingRow, get_case_kind
 from gable.features.hazard_cases.schemas import FindingState, HazardCaseFields, HazardCaseSummary
 from gable.features.hazard_cases.steps import build_next_deadline, find_next_step, list_steps

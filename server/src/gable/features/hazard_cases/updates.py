@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
 from gable.core.clock import get_current_time
-from gable.core.database import match_any_id
+from gable.core.queries import match_any_id
 from gable.features.hazard_cases.due_dates import (
     calculate_make_safe_due_time,
     calculate_safety_work_due_date,

@@ -1,11 +1,10 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Request, Response
-from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
 
 from gable.authorization.dependencies import AuthenticatedCaller, SurveyorCaller
 from gable.core.dependencies import AppSessionFactory, AppSettings, DatabaseSession
+from gable.core.multipart_forms import describe_multipart_form, open_multipart_form
 from gable.features.photos import service
 from gable.features.photos.schemas import PhotoSize, PhotoUploadForm, PhotoUploadResult
 from gable.schemas.files import describe_file_response
@@ -18,12 +17,7 @@ router = APIRouter(prefix="/photos", tags=["photos"])
 @router.post(
     "",
     max_body_size=service.MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES,
-    openapi_extra={
-        "requestBody": {
-            "required": True,
-            "content": {"multipart/form-data": {"schema": PhotoUploadForm.model_json_schema()}},
-        }
-    },
+    openapi_extra=describe_multipart_form(PhotoUploadForm),
 )
 async def upload_photo(
     caller: SurveyorCaller,
@@ -31,12 +25,7 @@ async def upload_photo(
     settings: AppSettings,
     request: Request,
 ) -> PhotoUploadResult:
-    # FastAPI reads a declared body before it authenticates, so the form is parsed here.
-    async with request.form() as form_data:
-        try:
-            form = PhotoUploadForm.model_validate(dict(form_data))
-        except ValidationError as error:
-            raise RequestValidationError(error.errors()) from error
+    async with open_multipart_form(request, PhotoUploadForm) as form:
         remote_key = await service.upload_photo(
             session_factory, caller=caller, form=form, photo_directory=settings.photo_directory
         )

@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gable.core.database import match_any_id
+from gable.core.queries import acquire_advisory_lock, match_any_id
 from gable.features.portfolio.latest_findings import select_latest_conditions
 from gable.models.enums import SurveyStatus, SurveyType
 from gable.models.portfolio import ConditionCount, ElementCondition
@@ -72,8 +72,7 @@ async def adjust_condition_counts(
     It does not read Property.deleted, so pass only properties whose flag changes.
     """
     # Two transactions that update overlapping counts in different orders would deadlock.
-    lock_key = func.hashtextextended(f"condition_counts:{org_id}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"condition_counts:{org_id}")
 
     key_names = ["org_id", "element", "grade", "renewal_year", "is_estimated"]
     key_columns = [getattr(ElementCondition, name) for name in key_names]

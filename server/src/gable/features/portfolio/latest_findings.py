@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Integer, Select, case, cast, extract, func
 from sqlalchemy.dialects.postgresql import array
 
 from gable.core.clock import UK_TIME_ZONE
-from gable.core.database import match_any_id
+from gable.core.queries import match_any_id
 from gable.models.enums import SurveyStatus
 from gable.models.records import ElementFinding
 from gable.models.surveys import Survey

@@ -6,9 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gable.authorization.caller import Caller
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
 from gable.core.clock import get_current_time
-from gable.core.database import match_any_id
+from gable.core.queries import count_rows, match_any_id
 from gable.features.portfolio.conditions import adjust_condition_counts
-from gable.features.properties.queries import count_properties, get_property, list_property_surveys
+from gable.features.properties.queries import get_property, list_property_surveys
 from gable.features.properties.schemas import PropertyDeletionPreview
 from gable.features.properties.selection import (
     PropertySelection,
@@ -30,7 +30,7 @@ async def preview_deletion(
     conditions = build_selection_conditions(org_id=org_id, selection=selection)
     survey_conditions = [*conditions, build_open_condition()]
     return PropertyDeletionPreview(
-        property_count=await count_properties(session, *conditions),
+        property_count=await count_rows(session, Property, *conditions),
         open_survey_count=await session.scalar(
             select(func.count()).select_from(Survey).join(Property).where(*survey_conditions)
         ),

@@ -8,7 +8,7 @@ from sqlalchemy import ARRAY, Integer, Text, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gable.core.query_plans import enable_plan_reuse
+from gable.core.queries import enable_plan_reuse
 from gable.features.properties.import_plan import (
     ImportPlan,
     PlannedProperty,

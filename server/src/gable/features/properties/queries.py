@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.core.errors import NotFoundError
+from gable.core.queries import count_rows
 from gable.features.properties.filters import build_property_conditions
 from gable.features.properties.schemas import PropertyDetail, PropertyListQuery, PropertySurvey
 from gable.models.accounts import User
@@ -25,11 +26,6 @@ SORT_COLUMNS = {
 }
 
 
-async def count_properties(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
-    result = await session.execute(select(func.count()).select_from(Property).where(*conditions))
-    return result.scalar_one()
-
-
 async def list_properties(
     session: AsyncSession, *, org_id: UUID, query: PropertyListQuery
 ) -> Page[PropertySummary]:
@@ -47,7 +43,7 @@ async def list_properties(
         .limit(query.page_size)
     )
     return Page[PropertySummary](
-        items=properties.all(), total_count=await count_properties(session, *conditions)
+        items=properties.all(), total_count=await count_rows(session, Property, *conditions)
     )
 
 

@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
@@ -5,6 +6,7 @@ from fastapi import APIRouter, Query, Request
 
 from gable.authorization.dependencies import AdminCaller
 from gable.core.dependencies import DatabaseSession
+from gable.core.multipart_forms import describe_multipart_form
 from gable.features.properties import deletion, importing, queries, service
 from gable.features.properties.import_schemas import PropertyImportForm, PropertyImportReport
 from gable.features.properties.schemas import (
@@ -18,7 +20,7 @@ from gable.features.properties.schemas import (
 from gable.features.properties.selection import PropertySelection
 from gable.schemas.pagination import Page
 from gable.schemas.properties import PropertySummary
-from gable.spreadsheets.uploads import MAX_IMPORT_BODY_BYTES, describe_import_form, read_import_form
+from gable.spreadsheets.uploads import MAX_IMPORT_BODY_BYTES, read_import_form
 
 router = APIRouter(prefix="/properties", tags=["properties"])
 
@@ -30,7 +32,7 @@ async def list_properties(
     return await queries.list_properties(session, org_id=caller.org_id, query=query)
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=HTTPStatus.CREATED)
 async def create_property(
     caller: AdminCaller, session: DatabaseSession, body: PropertyCreate
 ) -> PropertySummary:
@@ -41,7 +43,7 @@ async def create_property(
 @router.post(
     "/import",
     max_body_size=MAX_IMPORT_BODY_BYTES,
-    openapi_extra=describe_import_form(PropertyImportForm),
+    openapi_extra=describe_multipart_form(PropertyImportForm),
 )
 async def import_properties(
     caller: AdminCaller, session: DatabaseSession, request: Request
@@ -67,7 +69,7 @@ async def update_property(
     return PropertySummary.model_validate(property_)
 
 
-@router.delete("/{id}", status_code=204)
+@router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_property(caller: AdminCaller, session: DatabaseSession, id: UUID) -> None:
     await deletion.delete_property(session, caller=caller, property_id=id)
 

@@ -78,7 +78,7 @@ class PropertyDetail(PropertySummary):
 class PropertyDeletionPreview(ApiModel):
     property_count: int
     open_survey_count: int
-    # The first few of open_survey_count.
+    # At most MAX_LISTED_OPEN_SURVEYS of open_survey_count.
     open_surveys: list[PropertySurvey]
 
 

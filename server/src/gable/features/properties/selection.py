@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gable.core.database import match_any_id
+from gable.core.queries import match_any_id
 from gable.features.properties.filters import PropertyFilter, build_property_conditions
 from gable.models.properties import Property
 from gable.schemas.selections import Selection

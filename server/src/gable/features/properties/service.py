@@ -1,14 +1,14 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
 from gable.change_tracking.survey_changes import mark_surveys_changed
 from gable.core.clock import get_current_time
-from gable.core.database import match_any_id
 from gable.core.errors import ConflictError
+from gable.core.queries import acquire_advisory_lock, match_any_id
 from gable.features.properties.queries import get_property
 from gable.features.properties.schemas import PropertyCreate, PropertyUpdate
 from gable.models.properties import Property
@@ -18,8 +18,7 @@ from gable.spreadsheets.identifiers import build_identifier_key
 
 async def lock_references(session: AsyncSession, *, org_id: UUID) -> None:
     """Serialise reference changes in `org_id`, so a duplicate check holds until commit."""
-    lock_key = func.hashtextextended(f"property_references:{org_id}", 0)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_advisory_lock(session, f"property_references:{org_id}")
 
 
 async def lock_property_surveys(

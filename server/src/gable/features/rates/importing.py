@@ -7,7 +7,7 @@ from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
-from gable.core.query_plans import enable_plan_reuse
+from gable.core.queries import enable_plan_reuse
 from gable.features.rates.parsing import ParsedRate, parse_rates
 from gable.features.rates.schemas import RateImportReport, RatePreviewRow
 from gable.models.rates import RateItem, RateSet

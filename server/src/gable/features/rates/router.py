@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
@@ -5,7 +6,8 @@ from fastapi import APIRouter, Query, Request
 
 from gable.authorization.dependencies import AdminCaller, AuthenticatedCaller
 from gable.core.dependencies import DatabaseSession
-from gable.features.rates import importing, service
+from gable.core.multipart_forms import describe_multipart_form
+from gable.features.rates import importing, queries, service
 from gable.features.rates.schemas import (
     RateImportForm,
     RateImportReport,
@@ -16,7 +18,6 @@ from gable.features.rates.schemas import (
 from gable.schemas.pagination import Page, PageQuery
 from gable.spreadsheets.uploads import (
     MAX_IMPORT_BODY_BYTES,
-    describe_import_form,
     read_import_form,
 )
 
@@ -27,11 +28,11 @@ router = APIRouter(prefix="/rate-sets", tags=["rates"])
 async def list_rate_sets(
     caller: AdminCaller, session: DatabaseSession, query: Annotated[PageQuery, Query()]
 ) -> Page[RateSetSummary]:
-    return await service.list_rate_sets(session, org_id=caller.org_id, query=query)
+    return await queries.list_rate_sets(session, org_id=caller.org_id, query=query)
 
 
 @router.post(
-    "", max_body_size=MAX_IMPORT_BODY_BYTES, openapi_extra=describe_import_form(RateImportForm)
+    "", max_body_size=MAX_IMPORT_BODY_BYTES, openapi_extra=describe_multipart_form(RateImportForm)
 )
 async def import_rate_set(
     caller: AdminCaller, session: DatabaseSession, request: Request
@@ -55,7 +56,7 @@ async def list_rate_items(
     query: Annotated[RateItemQuery, Query()],
 ) -> RateItemPage:
     """Return the whole set unless `page` is given."""
-    return await service.list_rate_items(
+    return await queries.list_rate_items(
         session,
         caller=caller,
         rate_set_id=id,
@@ -72,6 +73,6 @@ async def activate_rate_set(
     return RateSetSummary.model_validate(rate_set)
 
 
-@router.delete("/{id}", status_code=204)
+@router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_rate_set(caller: AdminCaller, session: DatabaseSession, id: UUID) -> None:
     await service.delete_rate_set(session, caller=caller, rate_set_id=id)

@@ -9,9 +9,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
-from gable.core.database import match_any_id
-from gable.features.hazard_cases.finding_labels import build_finding_labels
+from gable.core.queries import match_any_id
 from gable.features.surveys.details import get_survey_detail
+from gable.features.surveys.finding_labels import build_finding_labels
 from gable.models.accounts import Organisation, User
 from gable.models.enums import SurveyEventKind
 from gable.models.rates import RateSet

@@ -12,6 +12,7 @@ from gable.reference_data.labels import (
     GRADE_LABELS,
     NO_ACCESS_REASON_LABELS,
     SURVEY_TYPE_LABELS,
+    format_date,
     format_unit,
 )
 
@@ -20,13 +21,12 @@ def format_pence(pence: int) -> str:
     return f"£{pence // 100:,}.{pence % 100:02}"
 
 
-def format_date(timestamp: datetime) -> str:
-    day = get_uk_date(timestamp)
-    return f"{day.day} {day:%b %Y}"
+def format_uk_date(timestamp: datetime) -> str:
+    return format_date(get_uk_date(timestamp))
 
 
 def format_date_time(timestamp: datetime) -> str:
-    return f"{format_date(timestamp)}, {timestamp.astimezone(UK_TIME_ZONE):%H:%M}"
+    return f"{format_uk_date(timestamp)}, {timestamp.astimezone(UK_TIME_ZONE):%H:%M}"
 
 
 ENVIRONMENT = Environment(
@@ -38,7 +38,7 @@ ENVIRONMENT = Environment(
 )
 ENVIRONMENT.filters.update(
     format_pence=format_pence,
-    format_date=format_date,
+    format_date=format_uk_date,
     format_date_time=format_date_time,
     format_unit=format_unit,
 )

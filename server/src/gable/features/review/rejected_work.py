@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_scope
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
-from gable.core.database import match_any_id
+from gable.core.queries import match_any_id
 from gable.features.review.schemas import RejectedWork, RejectedWorkDismissal
 from gable.features.surveys.updates import lock_survey
 from gable.models.accounts import User

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.core.clock import get_current_time
-from gable.core.database import match_any_id
+from gable.core.queries import match_any_id
 from gable.features.review.rejected_work import list_survey_rejected_work
 from gable.features.review.schemas import ReviewQueue, SurveyReview
 from gable.features.surveys.details import get_survey_detail

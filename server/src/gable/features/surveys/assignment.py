@@ -16,6 +16,7 @@ from gable.features.surveys.updates import check_survey_states, update_surveys_w
 from gable.models.accounts import User
 from gable.models.enums import Role, SurveyEventKind, SurveyStatus
 from gable.models.surveys import Survey
+from gable.reference_data.labels import format_date
 
 
 async def get_active_surveyor(session: AsyncSession, *, caller: Caller, surveyor_id: UUID) -> User:
@@ -85,6 +86,6 @@ async def reschedule_surveys(
         survey_ids=survey_ids,
         values={"due_date": due_date},
         event_kind=SurveyEventKind.RESCHEDULED,
-        comment=f"Due {due_date.day} {due_date:%b %Y}" if due_date else "No due date",
+        comment=f"Due {format_date(due_date)}" if due_date else "No due date",
     )
     return survey_ids

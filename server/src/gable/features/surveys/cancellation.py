@@ -9,8 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_scope
 from gable.change_tracking.survey_changes import lock_surveys, mark_surveys_changed
-from gable.core.database import match_any_id
 from gable.core.errors import ConflictError
+from gable.core.queries import match_any_id
 from gable.features.surveys.updates import (
     check_property_not_deleted,
     check_survey_states,

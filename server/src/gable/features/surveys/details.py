@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_not_found_error, build_survey_scope
-from gable.core.database import match_any_id
+from gable.core.queries import match_any_id
 from gable.models.enums import SurveyStatus, SurveyType
 from gable.models.portfolio import ElementCondition
 from gable.models.properties import Property

@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_not_found_error, build_survey_scope
+from gable.core.queries import count_rows
 from gable.features.surveys.schemas import SurveyHistoryEntry
 from gable.models.accounts import User
 from gable.models.surveys import Survey, SurveyEvent
@@ -31,5 +32,5 @@ async def list_survey_history(
     )
     return Page(
         items=[SurveyHistoryEntry.model_validate(row) for row in rows],
-        total_count=await session.scalar(select(func.count()).where(condition)),
+        total_count=await count_rows(session, SurveyEvent, condition),
     )

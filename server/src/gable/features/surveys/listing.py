@@ -6,7 +6,7 @@ from sqlalchemy import Select, SQLColumnExpression, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
-from gable.core.database import match_any_id
+from gable.core.queries import match_any_id
 from gable.features.surveys.counting import count_surveys_by_status
 from gable.features.surveys.filters import build_rejected_records_condition, build_survey_conditions
 from gable.features.surveys.schemas import SurveyListItem, SurveyListQuery, SurveySortKey

@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_not_found_error, build_survey_scope
 from gable.change_tracking.survey_changes import lock_surveys
-from gable.core.database import match_any_id
 from gable.core.errors import ConflictError
+from gable.core.queries import match_any_id
 from gable.features.surveys.details import get_survey_detail
 from gable.models.enums import SurveyEventKind, SurveyStatus
 from gable.models.properties import Property

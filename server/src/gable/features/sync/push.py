@@ -7,7 +7,7 @@ from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_not_found_error
 from gable.change_tracking.survey_changes import mark_surveys_changed
 from gable.change_tracking.survey_history import append_survey_events
-from gable.core.query_plans import enable_plan_reuse
+from gable.core.queries import enable_plan_reuse
 from gable.features.hazard_cases.emergency_mail import enqueue_emergency_mail
 from gable.features.hazard_cases.finding_changes import FindingChange, list_finding_changes
 from gable.features.hazard_cases.updates import update_hazard_cases

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.change_tracking.survey_changes import build_lock_statement
-from gable.core.id_parameters import match_id_parameter
+from gable.core.queries import match_id_parameter
 from gable.features.surveys.details import group_rows_by_survey
 from gable.features.sync.push_state import PushState, SurveyState, get_survey_id
 from gable.features.sync.schemas import RepairLineOp, SyncOp

@@ -10,8 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gable.authorization.caller import Caller
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
 from gable.change_tracking.survey_history import NewSurveyEvent, append_survey_events
-from gable.core.database import match_any_id
-from gable.core.id_parameters import match_id_parameter
+from gable.core.queries import match_any_id, match_id_parameter
 from gable.features.sync.schemas import DampFindingOp, HazardOp, RecordOp
 from gable.models.enums import DampSeverity, SurveyEventKind
 from gable.models.sync import RejectedRecord

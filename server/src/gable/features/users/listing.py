@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gable.core.queries import count_rows
 from gable.features.surveys.filters import build_open_condition
 from gable.features.users.schemas import UserQuery, UserSummary
 from gable.models.accounts import User
@@ -34,7 +35,7 @@ def build_user_conditions(org_id: UUID, query: UserQuery) -> list[ColumnElement[
     return conditions
 
 
-async def find_users(session: AsyncSession, *, org_id: UUID, query: UserQuery) -> Page[UserSummary]:
+async def list_users(session: AsyncSession, *, org_id: UUID, query: UserQuery) -> Page[UserSummary]:
     """Return one page of users. Deactivated users come last in every sort order."""
     conditions = build_user_conditions(org_id, query)
     sort_column = SORT_COLUMNS[query.sort]
@@ -50,5 +51,5 @@ async def find_users(session: AsyncSession, *, org_id: UUID, query: UserQuery) -
     )
     return Page[UserSummary](
         items=rows.all(),
-        total_count=await session.scalar(select(func.count(User.id)).where(*conditions)),
+        total_count=await count_rows(session, User, *conditions),
     )

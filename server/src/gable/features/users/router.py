@@ -6,9 +6,8 @@ from fastapi import APIRouter, Query
 
 from gable.authorization.dependencies import AdminCaller
 from gable.core.dependencies import AppSettings, DatabaseSession
-from gable.features.users import service
+from gable.features.users import listing, service
 from gable.features.users.invitation_mail import send_invitation
-from gable.features.users.listing import find_users
 from gable.features.users.schemas import UserInvitation, UserQuery, UserSummary, UserUpdate
 from gable.schemas.pagination import Page
 from gable.schemas.users import UserProfile
@@ -20,7 +19,7 @@ router = APIRouter(prefix="/users", tags=["users"])
 async def list_users(
     caller: AdminCaller, session: DatabaseSession, query: Annotated[UserQuery, Query()]
 ) -> Page[UserSummary]:
-    return await find_users(session, org_id=caller.org_id, query=query)
+    return await listing.list_users(session, org_id=caller.org_id, query=query)
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
