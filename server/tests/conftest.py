@@ -9,7 +9,7 @@ from gable.authorization.tokens import issue_session_token
 from gable.core.settings import Settings
 from gable.models.base import Base
 from gable.models.enums import Role
-from tests.builders import OrganisationBuilder
+from tests.support.builders import OrganisationBuilder
 
 
 class FakeMailSender:
@@ -32,25 +32,25 @@ async def settings(tmp_path_factory):
 
 
 @pytest.fixture(scope="session")
-async def shared_app(settings):
+def mail_sender():
+    return FakeMailSender()
+
+
+@pytest.fixture(scope="session")
+async def shared_app(settings, mail_sender):
     """The app without its lifespan, so no scheduled job runs during a test."""
-    app = create_app(settings, FakeMailSender())
+    app = create_app(settings, mail_sender)
     yield app
     await app.state.engine.dispose()
 
 
 @pytest.fixture
-async def app(shared_app):
+async def app(shared_app, mail_sender):
     yield shared_app
-    shared_app.state.mail_sender.messages.clear()
+    mail_sender.messages.clear()
     async with shared_app.state.engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             await connection.execute(table.delete())
-
-
-@pytest.fixture
-def mail_sender(app):
-    return app.state.mail_sender
 
 
 @pytest.fixture

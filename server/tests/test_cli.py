@@ -6,8 +6,8 @@ from dev.databases import build_temporary_database_url, create_database, drop_da
 from gable.cli import cli
 from gable.core.settings import ProductionSettings
 from gable.models.accounts import Organisation, User
-from tests.server_process import build_environment
-from tests.sync_ops import pull_changes
+from tests.support.server_process import build_environment
+from tests.support.sync_ops import pull_changes
 
 EMPTY_ENVIRONMENT = {name.upper(): None for name in ProductionSettings.model_fields}
 

@@ -56,7 +56,6 @@ def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
     app.state.session_factory = session_factory
     app.state.code_mailer = CodeMailer(session_factory, mail_sender, scheduler)
     app.state.update_broker = update_broker
-    app.state.mail_sender = mail_sender
     app.state.export_semaphore = asyncio.Semaphore(MAX_CONCURRENT_EXPORT_COUNT)
 
     # Each middleware wraps those added before it.

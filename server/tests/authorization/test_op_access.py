@@ -2,9 +2,15 @@
 
 import pytest
 
-from tests.example_requests import OPENAPI_DOCUMENT
-from tests.example_rows import dump_rows
-from tests.sync_ops import build_edit_op, build_record_op, build_status_op, list_outcomes, push_ops
+from tests.support.example_requests import OPENAPI_DOCUMENT
+from tests.support.example_rows import dump_rows
+from tests.support.sync_ops import (
+    build_edit_op,
+    build_record_op,
+    build_status_op,
+    list_outcomes,
+    push_ops,
+)
 
 OP_SCHEMA = OPENAPI_DOCUMENT["components"]["schemas"]["PushRequest"]["properties"]["ops"]["items"]
 RECORD_ENTITIES = sorted(OP_SCHEMA["discriminator"]["mapping"].keys() - {"survey"})

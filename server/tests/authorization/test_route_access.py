@@ -8,13 +8,18 @@ from uuid import uuid4
 
 import pytest
 
-from tests.event_sockets import get_token
-from tests.example_requests import (
+from tests.support.event_sockets import get_token
+from tests.support.example_requests import (
     PUBLIC_OPERATION_IDS,
     ROUTES_BY_OPERATION_ID,
     list_example_requests,
 )
-from tests.example_rows import create_example_rows, create_surveyor_rows, dump_rows, generate_ids
+from tests.support.example_rows import (
+    create_example_rows,
+    create_surveyor_rows,
+    dump_rows,
+    generate_ids,
+)
 
 IDS = generate_ids()
 REQUESTS = list_example_requests(IDS)

@@ -15,7 +15,7 @@ from gable.models.properties import Property
 from gable.models.records import RECORD_MODELS, ElementFinding, Photo
 from gable.models.surveys import Survey
 from gable.reference_data.elements import ELEMENT_LISTS
-from tests.portfolio_helpers import get_json
+from tests.support.api_requests import get_json
 
 PROPERTY_COUNT = 20
 

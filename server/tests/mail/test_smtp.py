@@ -7,7 +7,7 @@ from aiosmtpd.smtp import AuthResult
 from gable.core.settings import SmtpSettings
 from gable.mail.message import MailDeliveryError, MailMessage, RecipientRefusedError
 from gable.mail.smtp import create_smtp_sender
-from tests.smtp_server import SmtpServer
+from tests.support.smtp_server import SmtpServer
 
 MESSAGE = MailMessage("sam@example.org", "Your invitation", "Siân ŵ <b>&</b> 100% 🏠")
 

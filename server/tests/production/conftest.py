@@ -1,7 +1,7 @@
 import pytest
 
-from tests.server_process import build_environment, run_server_process
-from tests.smtp_server import SmtpServer
+from tests.support.server_process import build_environment, run_server_process
+from tests.support.smtp_server import SmtpServer
 
 
 @pytest.fixture(scope="module")

@@ -13,11 +13,11 @@ from sqlalchemy import select, text
 
 from gable.models.records import DampFinding, Photo
 from gable.models.sync import ChangeCounter
-from tests.event_sockets import receive_topic, subscribe_client
-from tests.photo_uploads import build_jpeg, upload_photo
-from tests.row_locks import wait_until_blocked
-from tests.sync_ops import build_record_op, list_outcomes, push_ops
-from tests.waiting import wait_until
+from tests.support.event_sockets import receive_topic, subscribe_client
+from tests.support.photo_uploads import build_jpeg, upload_photo
+from tests.support.row_locks import wait_until_blocked
+from tests.support.sync_ops import build_record_op, list_outcomes, push_ops
+from tests.support.waiting import wait_until
 
 JPEG_BYTES = build_jpeg().ljust(500_000, b"\0")
 TERMINATE_OTHER_CONNECTIONS = text(
@@ -157,12 +157,18 @@ async def test_code_and_invitation_arrive_once_after_smtp_outage(
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="resource.prlimit exists only on Linux")
-async def test_upload_to_full_disk_fails_cleanly_then_succeeds(
-    server, device_client, photo, settings
-):
-    with limit_file_size(await server.find_worker_pid(device_client), len(JPEG_BYTES) // 2):
-        response = await upload_photo(device_client, photo, JPEG_BYTES)
+class TestFullDisk:
+    @pytest.fixture(autouse=True)
+    async def failed_response(self, server, device_client, photo):
+        with limit_file_size(await server.find_worker_pid(device_client), len(JPEG_BYTES) // 2):
+            return await upload_photo(device_client, photo, JPEG_BYTES)
 
-    assert (response.status_code, response.json()["code"]) == (503, "storage_failed")
-    assert list(settings.photo_directory.rglob("*.tmp")) == []
-    assert await upload_and_download(device_client, photo) == JPEG_BYTES
+    def test_upload_names_the_storage_failure(self, failed_response):
+        assert failed_response.status_code == 503
+        assert failed_response.json()["code"] == "storage_failed"
+
+    def test_upload_leaves_no_temporary_file(self, settings):
+        assert list(settings.photo_directory.rglob("*.tmp")) == []
+
+    async def test_retry_succeeds_once_there_is_space(self, device_client, photo):
+        assert await upload_and_download(device_client, photo) == JPEG_BYTES

@@ -8,10 +8,10 @@ import anyio
 import pytest
 
 from dev.openapi import OPENAPI_PATH
-from tests.event_sockets import get_token
-from tests.example_requests import PUBLIC_OPERATION_IDS, list_example_requests
-from tests.example_rows import create_example_rows, generate_ids
-from tests.waiting import TIMEOUT_SECONDS
+from tests.support.event_sockets import get_token
+from tests.support.example_requests import PUBLIC_OPERATION_IDS, list_example_requests
+from tests.support.example_rows import create_example_rows, generate_ids
+from tests.support.waiting import TIMEOUT_SECONDS
 
 SCHEMATHESIS_SCRIPT = Path(sys.executable).with_name("schemathesis")
 SEED = os.environ.get("FUZZ_SEED", "1")

@@ -3,8 +3,8 @@ import re
 
 from sqlalchemy import text
 
-from tests.event_sockets import subscribe_client
-from tests.waiting import wait_until
+from tests.support.event_sockets import subscribe_client
+from tests.support.waiting import wait_until
 
 
 async def test_request_is_logged_under_its_id(server, dashboard_client, surveyor):

@@ -3,7 +3,7 @@ import pytest
 from gable.core.errors import InvalidInputError
 from gable.features.rates.parsing import parse_rates
 from gable.spreadsheets.schemas import ImportSource
-from tests.import_files import RATE_HEADER, build_csv, list_messages, parse_rate_lines
+from tests.support.import_files import RATE_HEADER, build_csv, list_messages, parse_rate_lines
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])

@@ -12,7 +12,7 @@ from gable.features.properties.parsing import parse_properties
 from gable.features.properties.schemas import PropertyUpdate
 from gable.features.rates.parsing import parse_rates
 from gable.spreadsheets.schemas import ImportSource
-from tests.import_files import PROPERTY_HEADER, RATE_HEADER
+from tests.support.import_files import PROPERTY_HEADER, RATE_HEADER
 
 seeded = settings(derandomize=True, database=None, deadline=None, max_examples=150)
 

@@ -3,7 +3,7 @@ import pytest
 from gable.core.errors import TooLargeError
 from gable.features.rates.parsing import parse_rates
 from gable.spreadsheets.schemas import ImportSource
-from tests.import_files import (
+from tests.support.import_files import (
     RATE_HEADER,
     build_csv,
     build_workbook,

@@ -1,7 +1,7 @@
 import pytest
 
 from gable.core.errors import InvalidInputError
-from tests.import_files import RATE_HEADER, parse_rate_lines
+from tests.support.import_files import RATE_HEADER, parse_rate_lines
 
 
 def test_aliases_match_in_any_order_and_case():

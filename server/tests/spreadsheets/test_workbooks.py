@@ -5,7 +5,7 @@ import pytest
 from gable.core.errors import InvalidInputError
 from gable.features.rates.parsing import parse_rates
 from gable.spreadsheets.schemas import ImportSource
-from tests.import_files import RATE_HEADER, build_workbook, serialize_workbook
+from tests.support.import_files import RATE_HEADER, build_workbook, serialize_workbook
 
 HEADER_ROW = RATE_HEADER.split(",")
 

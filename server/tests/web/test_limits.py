@@ -1,11 +1,11 @@
 import pytest
 
 from gable.models.records import Photo
-from tests.event_sockets import get_token
-from tests.example_rows import dump_rows
-from tests.import_files import RATE_HEADER, build_csv, upload_rates
-from tests.photo_uploads import build_jpeg, upload_photo
-from tests.sync_ops import build_record_op, list_outcomes, push_ops
+from tests.support.event_sockets import get_token
+from tests.support.example_rows import dump_rows
+from tests.support.import_files import RATE_HEADER, build_csv, upload_rates
+from tests.support.photo_uploads import build_jpeg, upload_photo
+from tests.support.sync_ops import build_record_op, list_outcomes, push_ops
 
 MEGABYTE = 1_000_000
 JSON_TYPE = "application/json"

@@ -3,9 +3,9 @@ from sqlalchemy import insert
 
 from gable.models.properties import Property
 from gable.models.surveys import Survey
-from tests.builders import RECORDED_AT
-from tests.row_locks import queue_on_row_lock
-from tests.sync_ops import pull_changes
+from tests.support.builders import RECORDED_AT
+from tests.support.row_locks import queue_on_row_lock
+from tests.support.sync_ops import pull_changes
 
 ALL_PROPERTIES = {"filter": {}}
 

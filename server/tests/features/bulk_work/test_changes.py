@@ -3,8 +3,8 @@ from datetime import date
 import pytest
 
 from gable.models.surveys import Survey, SurveyEvent
-from tests.row_locks import queue_on_row_lock
-from tests.sync_ops import build_record_op, build_status_op, pull_changes, push_ops
+from tests.support.row_locks import queue_on_row_lock
+from tests.support.sync_ops import build_record_op, build_status_op, pull_changes, push_ops
 
 
 def select_surveys(*surveys):

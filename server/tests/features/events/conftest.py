@@ -5,7 +5,7 @@ import uvicorn
 
 from dev.openapi import discard_mail
 from gable.app import create_app
-from tests.waiting import wait_until
+from tests.support.waiting import wait_until
 
 
 @pytest.fixture(scope="module")

@@ -2,7 +2,7 @@ from contextlib import AsyncExitStack
 
 import pytest
 
-from tests.event_sockets import (
+from tests.support.event_sockets import (
     get_token,
     open_socket,
     receive_close_code,

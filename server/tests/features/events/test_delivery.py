@@ -1,7 +1,7 @@
 import pytest
 
 from gable.change_tracking.live_updates import publish_update
-from tests.event_sockets import receive_topic, subscribe_client
+from tests.support.event_sockets import receive_topic, subscribe_client
 
 
 @pytest.fixture

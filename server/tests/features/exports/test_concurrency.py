@@ -2,7 +2,7 @@ import asyncio
 
 from sqlalchemy import text
 
-from tests.row_locks import wait_until_blocked
+from tests.support.row_locks import wait_until_blocked
 
 EXPORT_PATH = "/exports/repairs.csv"
 

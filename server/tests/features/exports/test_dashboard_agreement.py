@@ -5,7 +5,8 @@ from decimal import Decimal
 import pytest
 
 from gable.models.enums import RepairPriority
-from tests.sync_ops import build_record_op, push_ops
+from tests.support.portfolio import get_repair_value
+from tests.support.sync_ops import build_record_op, push_ops
 
 
 @pytest.fixture(autouse=True)
@@ -38,11 +39,6 @@ async def priced_surveys(builder, surveyor_client):
         await builder.update_row(survey, **{"completed_at": now} | fields)
 
 
-async def get_repair_value(client, period):
-    response = await client.get("/portfolio/summary", params={"period": period})
-    return response.json()["repairValue"]
-
-
 async def sum_exported_pence(client, repair_value, **params):
     params["status"] = ["completed", "approved"]
     if repair_value["completedFrom"]:
@@ -53,13 +49,13 @@ async def sum_exported_pence(client, repair_value, **params):
 
 @pytest.mark.parametrize("period", ["last_12_months", "all_time"])
 async def test_repairs_export_sums_to_the_dashboard_total(admin_client, period):
-    repair_value = await get_repair_value(admin_client, period)
+    repair_value = await get_repair_value(admin_client, period=period)
 
     assert await sum_exported_pence(admin_client, repair_value) == repair_value["totalPence"] > 0
 
 
 async def test_repairs_export_sums_to_each_priority_total(admin_client):
-    repair_value = await get_repair_value(admin_client, "last_12_months")
+    repair_value = await get_repair_value(admin_client, period="last_12_months")
 
     exported_totals = {
         priority: await sum_exported_pence(admin_client, repair_value, repairPriority=priority)

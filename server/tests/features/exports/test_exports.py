@@ -7,9 +7,9 @@ import pytest
 
 from gable.features.exports import streaming
 from gable.models.records import DampFinding, ElementFinding, Hazard, RepairLine
-from tests.builders import RECORDED_AT
-from tests.hazard_cases import build_hazard_op, build_room_op
-from tests.sync_ops import push_ops
+from tests.support.builders import RECORDED_AT
+from tests.support.hazard_cases import build_hazard_op, build_room_op
+from tests.support.sync_ops import push_ops
 
 RECORD_EXPORTS = {
     "repairs": RepairLine,

@@ -1,12 +1,12 @@
 import pytest
 
 from gable.models.mail import QueuedMail
-from tests.hazard_cases import (
+from tests.support.hazard_cases import (
     build_hazard_op,
     build_room_op,
     get_only_case,
 )
-from tests.sync_ops import build_edit_op, push_ops
+from tests.support.sync_ops import build_edit_op, push_ops
 
 pytestmark = pytest.mark.usefixtures("admin")
 

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.builders import RECORDED_AT
-from tests.hazard_cases import (
+from tests.support.builders import RECORDED_AT
+from tests.support.hazard_cases import (
     build_hazard_op,
     build_room_op,
     close_case,
@@ -9,7 +9,7 @@ from tests.hazard_cases import (
     list_cases,
     update_case,
 )
-from tests.sync_ops import build_edit_op, push_ops
+from tests.support.sync_ops import build_edit_op, push_ops
 
 
 async def get_overview(client):
@@ -86,6 +86,10 @@ class TestWithThreeCases:
         overview = await get_overview(admin_client)
 
         assert (overview["openCount"], overview["emergencyCount"]) == (3, 1)
+
+    async def test_overview_names_the_next_emergency(self, admin_client):
+        overview = await get_overview(admin_client)
+
         assert overview["nextEmergency"]["makeSafeDueAt"] == "2026-11-05T09:30:00Z"
 
     async def test_overview_omits_an_emergency_that_is_made_safe(self, admin_client):

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.hazard_cases import (
+from tests.support.hazard_cases import (
     build_hazard_op,
     build_room_op,
     close_case,
@@ -10,7 +10,7 @@ from tests.hazard_cases import (
     list_completed_steps,
     update_case,
 )
-from tests.sync_ops import build_record_op, push_ops
+from tests.support.sync_ops import build_record_op, push_ops
 
 CASE_ROUTES = [
     ("GET", "/hazard-cases/{id}"),
@@ -39,6 +39,16 @@ async def test_detail_has_photos_of_the_hazard_and_its_room(surveyor_client, adm
     detail = (await admin_client.get(f"/hazard-cases/{case['id']}")).json()
 
     assert sorted(photo["parentType"] for photo in detail["photos"]) == ["damp", "hazard"]
+
+
+async def test_detail_names_the_room_of_the_hazard(surveyor_client, admin_client, survey):
+    room_op = build_room_op(survey, "minor", room="Hall")
+    hazard_op = build_hazard_op(survey, parentType="damp", parentId=room_op["entityId"])
+    await push_ops(surveyor_client, room_op, hazard_op)
+    case = await get_only_case(admin_client)
+
+    detail = (await admin_client.get(f"/hazard-cases/{case['id']}")).json()
+
     assert detail["hazardLocation"] == "Hall"
 
 

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import event
 
-from tests.hazard_cases import (
+from tests.support.hazard_cases import (
     build_hazard_op,
     build_room_op,
     close_case,
@@ -14,7 +14,7 @@ from tests.hazard_cases import (
     list_completed_steps,
     update_case,
 )
-from tests.sync_ops import build_edit_op, push_ops
+from tests.support.sync_ops import build_edit_op, push_ops
 
 ONE_WEEK_LATER = "2026-11-09T14:00:00Z"
 

@@ -6,7 +6,7 @@ from PIL import Image
 
 from gable.features.photos.storage import get_photo_path
 from gable.models.records import Photo
-from tests.photo_uploads import build_jpeg, upload_photo
+from tests.support.photo_uploads import build_jpeg, upload_photo
 
 
 @pytest.fixture

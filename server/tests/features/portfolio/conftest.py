@@ -1,6 +1,7 @@
 import pytest
 
-from tests.portfolio_helpers import approve_survey, create_completed_survey
+from tests.support.api_requests import approve_survey
+from tests.support.portfolio import create_completed_survey
 
 
 @pytest.fixture

@@ -8,9 +8,9 @@ from sqlalchemy import text
 
 from gable.core.clock import get_uk_date
 from gable.reference_data.elements import ELEMENTS_BY_KEY
-from tests.portfolio_helpers import (
+from tests.support.api_requests import count_list_items
+from tests.support.portfolio import (
     NOT_PRESENT,
-    count_list_items,
     create_completed_survey,
     get_current_year,
     get_grade_counts,

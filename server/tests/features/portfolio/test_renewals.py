@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.portfolio_helpers import get_current_year, get_json, get_renewal_counts
+from tests.support.api_requests import get_json
+from tests.support.portfolio import get_current_year, get_renewal_counts
 
 
 async def list_year_offsets(client, field="renewalCount"):

@@ -3,7 +3,7 @@ from datetime import date
 import pytest
 
 from gable.features.portfolio.repair_value import get_period_start
-from tests.portfolio_helpers import get_json, get_past_time
+from tests.support.portfolio import get_past_time, get_repair_value
 
 
 async def create_priced_survey(builder, status="approved", age_days=1, **fields):
@@ -15,10 +15,6 @@ async def create_priced_survey(builder, status="approved", age_days=1, **fields)
         routine_total_pence=4000,
         **fields,
     )
-
-
-async def get_repair_value(client, **params):
-    return (await get_json(client, "/portfolio/summary", **params))["repairValue"]
 
 
 async def test_sums_each_priority(admin_client, builder):

@@ -2,13 +2,11 @@ import asyncio
 
 import pytest
 
-from tests.portfolio_helpers import (
+from tests.support.api_requests import approve_survey, count_list_items, get_json
+from tests.support.portfolio import (
     NOT_PRESENT,
-    approve_survey,
-    count_list_items,
     create_completed_survey,
     get_grade_counts,
-    get_json,
     get_past_time,
 )
 

@@ -2,8 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.row_locks import queue_on_row_lock
-from tests.sync_ops import build_record_op, list_outcomes, push_ops
+from tests.support.row_locks import queue_on_row_lock
+from tests.support.sync_ops import build_record_op, list_outcomes, push_ops
 
 NEW_PROPERTY = {"reference": "00104", "address": "2 Alder Close", "propertyType": "house"}
 

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from gable.models.properties import Property
-from tests.import_files import PROPERTY_HEADER, build_csv, upload_properties
+from tests.support.import_files import PROPERTY_HEADER, build_csv, upload_properties
 
 PROPERTY_FILE = build_csv(PROPERTY_HEADER, "00104,2 Tŷ Gwyn,ls73pd,Bedsit,1964,0")
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.import_files import parse_property_lines
+from tests.support.import_files import parse_property_lines
 
 
 def parse_cell(column_name, text):

@@ -1,7 +1,7 @@
 import pytest
 
 from gable.models.rates import RateItem, RateSet
-from tests.import_files import RATE_HEADER, build_csv, upload_rates
+from tests.support.import_files import RATE_HEADER, build_csv, upload_rates
 
 RATE_FILE = build_csv(RATE_HEADER, "1901,Patch plaster,SM,20.004", "1903,Reseal joint,NO,abc")
 

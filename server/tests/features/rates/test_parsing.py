@@ -4,7 +4,7 @@ import pytest
 
 from gable.features.rates.parsing import parse_rates
 from gable.spreadsheets.schemas import ImportSource
-from tests.import_files import RATE_HEADER, build_csv, list_messages, parse_rate_lines
+from tests.support.import_files import RATE_HEADER, build_csv, list_messages, parse_rate_lines
 
 
 def parse_amounts(*amounts, delimiter=",", adjustment_percent="0"):

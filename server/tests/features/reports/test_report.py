@@ -17,7 +17,7 @@ from gable.models.records import (
     Photo,
     RepairLine,
 )
-from tests.photo_uploads import build_jpeg
+from tests.support.photo_uploads import build_jpeg
 
 USER_TEXT = "<b>Tŷ Gŵyr</b> & 50% a_b {{ 7 * 7 }} 🏠"
 

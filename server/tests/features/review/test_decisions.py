@@ -5,9 +5,10 @@ import pytest
 from gable.models.portfolio import ElementCondition
 from gable.models.records import ElementFinding, Hazard, Photo
 from gable.models.surveys import SurveyEvent
-from tests.builders import RECORDED_AT
-from tests.row_locks import queue_on_row_lock
-from tests.sync_ops import build_record_op, build_status_op, pull_changes, push_ops
+from tests.support.api_requests import approve_survey
+from tests.support.builders import RECORDED_AT
+from tests.support.row_locks import queue_on_row_lock
+from tests.support.sync_ops import build_record_op, build_status_op, pull_changes, push_ops
 
 
 @pytest.fixture
@@ -18,11 +19,6 @@ async def property_(builder):
 @pytest.fixture
 async def survey(builder, property_):
     return await builder.create_survey(property_, status="completed", completed_at=RECORDED_AT)
-
-
-async def approve_survey(client, survey, **fields):
-    body = {"version": survey.version} | fields
-    return await client.post(f"/surveys/{survey.id}/approve", json=body)
 
 
 async def return_survey(client, survey, **fields):

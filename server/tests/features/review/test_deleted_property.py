@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.portfolio_helpers import approve_survey, count_list_items, get_json
-from tests.sync_ops import build_record_op, build_status_op, push_ops
+from tests.support.api_requests import approve_survey, count_list_items, get_json
+from tests.support.sync_ops import build_record_op, build_status_op, push_ops
 
 
 @pytest.fixture(autouse=True)

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.sync_ops import build_record_op, push_ops
+from tests.support.sync_ops import build_record_op, push_ops
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.builders import RECORDED_AT
+from tests.support.builders import RECORDED_AT
 
 
 @pytest.fixture

@@ -2,8 +2,14 @@ from datetime import date
 
 import pytest
 
-from tests.builders import RECORDED_AT
-from tests.sync_ops import build_record_op, list_outcomes, pull_changes, pull_survey, push_ops
+from tests.support.builders import RECORDED_AT
+from tests.support.sync_ops import (
+    build_record_op,
+    list_outcomes,
+    pull_changes,
+    pull_survey,
+    push_ops,
+)
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.builders import RECORDED_AT
-from tests.sync_ops import pull_changes
+from tests.support.builders import RECORDED_AT
+from tests.support.sync_ops import pull_changes
 
 
 async def cancel_survey(client, survey, reason="Tenant moved out"):

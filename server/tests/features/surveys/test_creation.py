@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from gable.models.surveys import Survey
-from tests.sync_ops import pull_survey
+from tests.support.sync_ops import pull_survey
 
 
 @pytest.fixture

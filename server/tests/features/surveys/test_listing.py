@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from gable.models.sync import RejectedRecord
-from tests.builders import RECORDED_AT
+from tests.support.builders import RECORDED_AT
 
 PAST_DATE = date(2020, 1, 1)
 FUTURE_DATE = date(2999, 1, 1)

@@ -6,7 +6,7 @@ import pytest
 from gable.change_tracking.survey_changes import mark_surveys_changed
 from gable.core.clock import get_current_time
 from gable.features.sync import pull
-from tests.sync_ops import build_record_op, pull_changes, push_ops
+from tests.support.sync_ops import build_record_op, pull_changes, push_ops
 
 
 def list_survey_ids(*pages):

@@ -5,7 +5,7 @@ from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy import event, text
 
 from gable.models.records import NoAccessVisit
-from tests.sync_ops import build_record_op, build_status_op, push_ops
+from tests.support.sync_ops import build_record_op, build_status_op, push_ops
 
 
 @contextmanager

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from gable.models.records import Hazard, Photo
-from tests.sync_ops import (
+from tests.support.sync_ops import (
     ONE_HOUR_LATER,
     RECORDED_AT,
     build_edit_op,

@@ -2,7 +2,7 @@ import pytest
 
 from gable.models.surveys import SurveyEvent
 from gable.models.sync import RejectedRecord
-from tests.sync_ops import build_record_op, push_ops
+from tests.support.sync_ops import build_record_op, push_ops
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ import pytest
 
 from gable.core.clock import get_current_time
 from gable.models.records import DampFinding
-from tests.sync_ops import (
+from tests.support.sync_ops import (
     ONE_HOUR_LATER,
     RECORDED_AT,
     build_record_op,

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.builders import RECORDED_AT
+from tests.support.builders import RECORDED_AT
 
 
 async def list_users(client, **params):

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from gable.models.accounts import User
 from gable.models.mail import QueuedMail
-from tests.row_locks import wait_until_blocked
+from tests.support.row_locks import wait_until_blocked
 
 ADMIN_REMOVALS = [{"role": "surveyor"}, {"active": False}]
 

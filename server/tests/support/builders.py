@@ -18,6 +18,7 @@ from gable.models.records import (
 )
 from gable.models.surveys import Survey
 from gable.reference_data.elements import get_element_list_name
+from gable.spreadsheets.identifiers import build_identifier_key
 
 RECORDED_AT = datetime(2027, 1, 4, 9, 30, tzinfo=UTC)
 
@@ -98,7 +99,7 @@ class OrganisationBuilder:
         reference = reference or f"P-{uuid4().hex[:8]}"
         defaults = {
             "reference": reference,
-            "reference_key": reference.casefold().lstrip("0"),
+            "reference_key": build_identifier_key(reference),
             "address": "14 Alder Close, Leeds",
             "postcode": "LS7 3PD",
             "property_type": "house",

@@ -2,7 +2,7 @@ import inspect
 
 import anyio
 
-# Generous, because it only bounds a test that has already failed.
+# Only a failing test reaches this timeout.
 TIMEOUT_SECONDS = 180
 POLL_INTERVAL_SECONDS = 0.05
 

@@ -1,6 +1,6 @@
 """Requests that the hazard case tests share."""
 
-from tests.sync_ops import build_record_op
+from tests.support.sync_ops import build_record_op
 
 
 def build_hazard_op(survey, urgency="significant", **payload_fields):

@@ -4,9 +4,9 @@ import json
 import re
 
 from dev.openapi import OPENAPI_PATH
-from tests.import_files import PROPERTY_HEADER, RATE_HEADER, build_csv
-from tests.photo_uploads import build_jpeg
-from tests.sync_ops import RECORDED_AT
+from tests.support.import_files import PROPERTY_HEADER, RATE_HEADER, build_csv
+from tests.support.photo_uploads import build_jpeg
+from tests.support.sync_ops import RECORDED_AT
 
 OPENAPI_DOCUMENT = json.loads(OPENAPI_PATH.read_text())
 ROUTES_BY_OPERATION_ID = {
@@ -68,7 +68,7 @@ def list_device_requests(ids):
 
 def list_property_requests(ids):
     new_property = {"reference": "N-1", "address": "1 Kiln Lane", "propertyType": "house"}
-    files = {"file": ("homes.csv", build_csv(PROPERTY_HEADER, "N-2,2 Kiln Lane,,house,,"))}
+    files = {"file": ("properties.csv", build_csv(PROPERTY_HEADER, "N-2,2 Kiln Lane,,house,,"))}
     return [
         ExampleRequest("list_properties", ADMIN),
         ExampleRequest("create_property", ADMIN, json=new_property),

@@ -14,8 +14,8 @@ from gable.models.hazard_cases import HazardCase
 from gable.models.portfolio import RenewalCost
 from gable.models.records import DampFinding, ElementFinding, Hazard, Photo, RepairLine
 from gable.models.sync import RejectedRecord
-from tests.builders import RECORDED_AT
-from tests.photo_uploads import build_jpeg
+from tests.support.builders import RECORDED_AT
+from tests.support.photo_uploads import build_jpeg
 
 
 @dataclass(frozen=True)

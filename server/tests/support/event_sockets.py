@@ -4,7 +4,7 @@ from contextlib import asynccontextmanager
 import anyio
 from websockets.asyncio.client import connect
 
-from tests.waiting import TIMEOUT_SECONDS
+from tests.support.waiting import TIMEOUT_SECONDS
 
 
 def get_token(client):

@@ -2,7 +2,7 @@ from io import BytesIO
 
 from PIL import Image
 
-from tests.sync_ops import RECORDED_AT
+from tests.support.sync_ops import RECORDED_AT
 
 
 def build_jpeg(size=(800, 600), shade=128):

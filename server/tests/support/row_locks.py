@@ -2,7 +2,8 @@ import asyncio
 
 from sqlalchemy import text
 
-LOCK_TIMEOUT_SECONDS = 30
+from tests.support.waiting import wait_until
+
 BLOCKED_COUNT_QUERY = text(
     "SELECT count(*) FROM pg_stat_activity "
     "WHERE datname = current_database() AND wait_event_type = 'Lock'"
@@ -24,9 +25,9 @@ async def queue_on_row_lock(builder, row, *requests):
 
 
 async def wait_until_blocked(session_factory, expected_count):
-    blocked_count = 0
-    async with asyncio.timeout(LOCK_TIMEOUT_SECONDS):
-        while blocked_count < expected_count:
-            # pg_stat_activity is constant within a transaction.
-            async with session_factory() as session:
-                blocked_count = await session.scalar(BLOCKED_COUNT_QUERY)
+    async def has_expected_count():
+        # pg_stat_activity is constant within a transaction.
+        async with session_factory() as session:
+            return await session.scalar(BLOCKED_COUNT_QUERY) >= expected_count
+
+    await wait_until(has_expected_count)

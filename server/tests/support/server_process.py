@@ -10,7 +10,7 @@ from pathlib import Path
 
 from httpx2 import AsyncClient
 
-from tests.waiting import TIMEOUT_SECONDS, wait_until
+from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 GABLE_SCRIPT = Path(sys.executable).with_name("gable")
 
