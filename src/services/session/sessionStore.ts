@@ -46,10 +46,12 @@ export function createSessionStore(dependencies: AppDependencies): SessionStore 
       sessionStorage
         .writeSession(JSON.stringify(storedSession))
         .catch((error) => logError('writeSession', error));
-      if (storedSession.user.id === previousSession.user.id) {
+      const { id, role } = previousSession.user;
+      if (storedSession.user.id === id && storedSession.user.role === role) {
         publishSession();
       } else {
-        // Browser tabs share the cookie, and another tab signed in as a different user.
+        // Ending the connection purges the former role's data. The user differs when another
+        // browser tab, which shares the cookie, has signed in.
         connection.close();
         activateSession(storedSession);
       }
