@@ -43,6 +43,9 @@ function upsertRecords(records: SurveyRecord[], changedRecords: SurveyRecord[]):
 
 /** Returns `survey` as it is after `ops`. Deleted records remain as tombstones. */
 export function applyOps(survey: SurveyDetail, ops: SyncOp[]): SurveyDetail {
+  if (ops.length === 0) {
+    return survey;
+  }
   const statusOps = ops.filter((op) => op.entity === 'survey');
   const recordOps = ops.filter((op) => op.entity !== 'survey');
   const lists = Object.entries(RECORD_KINDS).map(([entity, { listName }]) => {

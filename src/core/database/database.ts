@@ -14,6 +14,8 @@ export class Database {
     await connection.execAsync(
       'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
     );
+    // A 16 MB page cache holds the rate set that each search scans.
+    await connection.execAsync('PRAGMA cache_size = -16000');
     const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
     const storedVersion = row?.user_version ?? 0;
     if (storedVersion > migrations.length) {

@@ -57,23 +57,18 @@ export async function selectMatchingRateItems(
   const wordConditions = termGroups.map(
     (terms) => `(${terms.map(() => 'instr(search_text, ?)').join(' OR ')})`,
   );
-  const matches = `FROM rate_items
-    WHERE ${IN_RATE_SET} AND (normalised_code = ? OR ${wordConditions.join(' AND ') || 'false'})`;
-  const parameters = [rateSetId, code, ...termGroups.flat()];
-
-  const rows = await connection.getAllAsync<{ item: string }>(
-    `SELECT item ${matches} ORDER BY normalised_code <> ?, item_index LIMIT ${MAX_RESULT_COUNT}`,
-    [...parameters, code],
+  const rows = await connection.getAllAsync<{ item: string; matchCount: number }>(
+    `WITH matches AS MATERIALIZED (
+       SELECT set_index, item_index, normalised_code = ? AS is_exact FROM rate_items
+       WHERE ${IN_RATE_SET} AND (is_exact OR ${wordConditions.join(' AND ') || 'false'})
+     )
+     SELECT item, (SELECT count(*) FROM matches) AS matchCount
+     FROM (SELECT * FROM matches ORDER BY is_exact DESC, item_index LIMIT ${MAX_RESULT_COUNT})
+     JOIN rate_items USING (set_index, item_index)
+     ORDER BY is_exact DESC, item_index`,
+    [code, rateSetId, ...termGroups.flat()],
   );
-  const items = rows.map((row) => JSON.parse(row.item));
-  if (items.length < MAX_RESULT_COUNT) {
-    return { items, matchCount: items.length };
-  }
-  const [total] = await connection.getAllAsync<{ count: number }>(
-    `SELECT count(*) AS count ${matches}`,
-    parameters,
-  );
-  return { items, matchCount: total?.count ?? 0 };
+  return { items: rows.map((row) => JSON.parse(row.item)), matchCount: rows[0]?.matchCount ?? 0 };
 }
 
 /** Returns the items in the order of `codes`, omitting a code that the set lacks. */
