@@ -1,19 +1,26 @@
 import { URL, type URLSearchParams } from 'node:url';
+import { gunzipSync } from 'node:zlib';
 
 import { type AxiosAdapter, AxiosError, type GenericAbortSignal } from 'axios';
+
+import type { PushRequest } from '@/api';
 
 export interface TestRequest {
   method: string;
   path: string;
   query: URLSearchParams;
   headers: Record<string, string>;
-  json?: ReturnType<typeof JSON.parse>;
+  body?: string | ArrayBuffer;
   upload?: { fields: Record<string, string>; bytes: Buffer };
 }
 
 export interface TestResponse {
   status: number;
   body: ReturnType<typeof JSON.parse>;
+}
+
+export function readPushRequest({ body }: TestRequest): PushRequest {
+  return JSON.parse(gunzipSync(new Uint8Array(body as ArrayBuffer)).toString());
 }
 
 export type RequestHandler = (request: TestRequest) => Promise<TestResponse>;
@@ -77,7 +84,7 @@ export class TestNetwork {
         method: config.method!.toUpperCase(),
         url: config.url!,
         headers: config.headers.toJSON() as Record<string, string>,
-        json: config.data && JSON.parse(config.data),
+        body: config.data,
       },
       config,
     );

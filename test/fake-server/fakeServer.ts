@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { findRecord } from '@/domain/surveyRecords';
 
 import { SURVEYOR } from '../builders';
-import type { TestRequest, TestResponse } from '../testNetwork';
+import { readPushRequest, type TestRequest, type TestResponse } from '../testNetwork';
 import { FakeDatabase } from './fakeDatabase';
 import { handlePush } from './fakePush';
 
@@ -47,9 +47,11 @@ export class FakeServer extends FakeDatabase {
       case 'DELETE /auth/session':
         return { status: 204, body: null };
       case 'POST /sync/push': {
-        const results = handlePush(this, request.json);
+        const results = handlePush(this, readPushRequest(request));
         const hasConflict = results.some(({ outcome }) => outcome === 'conflict');
-        return { status: hasConflict ? 409 : 200, body: { results } };
+        const since = request.query.get('since');
+        const changes = since === null ? null : this.pullChanges(Number(since));
+        return { status: hasConflict ? 409 : 200, body: { results, changes } };
       }
       case 'GET /sync/pull':
         return { status: 200, body: this.pullChanges(Number(request.query.get('since'))) };

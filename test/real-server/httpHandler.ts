@@ -1,8 +1,8 @@
 import type { RequestHandler, TestRequest } from '../testNetwork';
 
-function buildBody({ json, upload }: TestRequest): string | FormData | undefined {
+function buildBody({ body, upload }: TestRequest): RequestInit['body'] {
   if (!upload) {
-    return json && JSON.stringify(json);
+    return body;
   }
   const form = new FormData();
   Object.entries(upload.fields).forEach(([name, value]) => form.set(name, value));

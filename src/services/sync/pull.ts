@@ -18,26 +18,28 @@ async function storePage(connection: SqlConnection, page: PullResponse): Promise
 }
 
 /** Stores every changed survey, and returns the surveyor's current profile. */
-export async function pullSurveys({
-  storage,
-  client,
-  syncStore,
-  signal,
-}: SyncContext): Promise<UserProfile> {
+export async function pullSurveys(
+  { storage, client, syncStore, signal }: SyncContext,
+  firstPage: PullResponse | null,
+): Promise<UserProfile> {
   const { database } = storage;
-  let since = await database.runQuery((connection) => readSetting(connection, 'pullCursor'));
+  async function fetchPage(): Promise<PullResponse> {
+    const since = await database.runQuery((connection) => readSetting(connection, 'pullCursor'));
+    return (await pullChanges({ client, signal, query: { since } })).data;
+  }
+
   let completedCount = 0;
+  let page = firstPage ?? (await fetchPage());
   while (true) {
-    const { data: page } = await pullChanges({ client, signal, query: { since } });
     await database.runTransaction((connection) => storePage(connection, page));
     storage.notifyChanged('sync');
     if (!page.hasMore) {
       return page.user;
     }
-    since = page.cursor;
     completedCount += page.surveys.length;
     syncStore.setState({
       pullProgress: { completedCount, totalCount: page.visibleSurveyIds.length },
     });
+    page = await fetchPage();
   }
 }

@@ -2,7 +2,7 @@ import { deleteRecord, saveRecord } from '@/services/survey-records/recordWrites
 import { completeSurvey, startSurvey } from '@/services/survey-records/surveyStatus';
 import { RECORD_FIELDS } from '@test/builders';
 import { setUpDevice } from '@test/setUpDevice';
-import { dropRequest, dropResponse, respondWith } from '@test/testNetwork';
+import { dropRequest, dropResponse, readPushRequest, respondWith } from '@test/testNetwork';
 
 const PUSH_PATH = '/sync/push';
 
@@ -45,7 +45,7 @@ it('keeps an op that a 200 response omits', async () => {
   const hazardId = await device.saveHazard(surveyId);
   device.network.faults.set(PUSH_PATH, async (request, forward) => {
     const { body } = await forward(request);
-    return { status: 200, body: { results: body.results.slice(0, -1) } };
+    return { status: 200, body: { ...body, results: body.results.slice(0, -1) } };
   });
 
   await device.runSync();
@@ -156,20 +156,37 @@ it('keeps an op queued when a Wi-Fi sign-in page answers with 200', async () => 
   expect(await device.listPendingItems()).toMatchObject([{ state: 'queued', attempts: 1 }]);
 });
 
-it('sends one survey a request after a 5xx, so that it cannot block the others', async () => {
+it.each([
+  ['a 5xx', respondWith(500, '')],
+  ['a timeout', dropRequest],
+])('delivers the other surveys when one always causes %s', async (_failure, fault) => {
   const { server, device, surveyId: failingSurveyId } = await setUpDevice();
   const otherSurveyId = server.addSurvey().id;
   await device.runSync();
   await device.saveHazard(failingSurveyId);
   await device.saveHazard(otherSurveyId);
   device.network.faults.set(PUSH_PATH, async (request, forward) =>
-    request.json.ops[0].entityId === failingSurveyId ? { status: 500, body: '' } : forward(request),
+    readPushRequest(request).ops[0].entityId === failingSurveyId
+      ? fault(request, forward)
+      : forward(request),
   );
 
   await device.runSync();
   await device.runSync();
+  await device.runSync();
 
   expect(server.getSurvey(otherSurveyId).hazards).toHaveLength(1);
+});
+
+it('pushes and pulls in one request', async () => {
+  const { server, device, surveyId } = await setUpDevice();
+  await device.saveHazard(surveyId);
+  server.addSurvey();
+
+  await device.runSync();
+
+  expect(await device.listSurveys()).toHaveLength(2);
+  expect(device.network.requests).toHaveLength(1);
 });
 
 it('sends at most 500 ops a request', async () => {
@@ -178,7 +195,7 @@ it('sends at most 500 ops a request', async () => {
 
   await device.runSync();
 
-  expect(device.network.listRequests(PUSH_PATH).map(({ json }) => json.ops.length)).toEqual([
-    500, 1,
-  ]);
+  expect(
+    device.network.listRequests(PUSH_PATH).map((request) => readPushRequest(request).ops.length),
+  ).toEqual([500, 1]);
 });

@@ -1,5 +1,7 @@
-import { pushOps, type PushRequest } from '@/api';
+import { type PullResponse, pushOps, type PushRequest } from '@/api';
 import { recordFailedOps, selectAllOps } from '@/core/database/opQueue';
+import { readSetting } from '@/core/database/settingsTable';
+import { GZIP_BODY_OPTIONS } from '@/core/transport/gzipBody';
 import { classifyError, RequestFailure } from '@/core/transport/requestFailure';
 import { RECORD_KINDS } from '@/domain/surveyRecords';
 import type { SyncOp } from '@/domain/syncOps';
@@ -18,14 +20,16 @@ function buildRequestOp({ id, entity, entityId, op, payload }: SyncOp): RequestO
   return { id, entity, entityId, op, payload: Object.fromEntries(fields) } as RequestOp;
 }
 
-/** Returns the ops that the server refused. */
 async function sendBatch(
   { storage, client, signal }: SyncContext,
   batch: SyncOp[],
-): Promise<SyncOp[]> {
+  since: number | undefined,
+): Promise<{ unappliedOps: SyncOp[]; changes: PullResponse | null }> {
   const { data } = await pushOps({
+    ...GZIP_BODY_OPTIONS,
     client,
     signal,
+    query: { since },
     body: { ops: batch.map(buildRequestOp) },
     validateStatus: (status) => status === 200 || status === 409,
   });
@@ -38,7 +42,8 @@ async function sendBatch(
   if (answers.length < batch.length) {
     throw new RequestFailure('server', 'The server did not confirm this item.');
   }
-  return answers.filter(({ result }) => result.outcome !== 'applied').map(({ op }) => op);
+  const refusals = answers.filter(({ result }) => result.outcome !== 'applied');
+  return { unappliedOps: refusals.map(({ op }) => op), changes: data.changes };
 }
 
 async function recordBatchFailure(
@@ -55,21 +60,35 @@ async function recordBatchFailure(
   );
 }
 
-/** Sends every pending op, failed ones included. Rejects with the last request failure. */
-export async function pushPendingOps(context: SyncContext, isolateSurveys: boolean): Promise<void> {
+/**
+ * Sends every pending op, failed ones included, and returns the pull page that came with the last
+ * response. Rejects with the last request failure.
+ *
+ * With `isRetry`, each request carries one survey and asks for no page, so that neither a weak
+ * signal nor one survey that the server cannot process blocks the rest.
+ */
+export async function pushPendingOps(
+  context: SyncContext,
+  isRetry: boolean,
+): Promise<PullResponse | null> {
   const { storage, signal } = context;
-  const ops = await storage.database.runQuery(selectAllOps);
+  const batches = buildPushBatches(await storage.database.runQuery(selectAllOps), isRetry);
+  const cursor = await storage.database.runQuery((connection) =>
+    readSetting(connection, 'pullCursor'),
+  );
   // When a survey spans batches, its status must not change ahead of an op that was not applied.
   const blockedSurveyIds = new Set<string>();
+  let changes: PullResponse | null = null;
   let lastFailure: RequestFailure | undefined;
 
-  for (const candidates of buildPushBatches(ops, isolateSurveys)) {
+  for (const candidates of batches) {
     const batch = candidates.filter(
       (op) => op.entity !== 'survey' || !blockedSurveyIds.has(op.surveyId),
     );
+    const since = !isRetry && candidates === batches.at(-1) ? cursor : undefined;
     let unappliedOps = batch;
     try {
-      unappliedOps = await sendBatch(context, batch);
+      ({ unappliedOps, changes } = await sendBatch(context, batch, since));
     } catch (error) {
       lastFailure = classifyError(error);
       if (signal.aborted || lastFailure.kind === 'unauthorized' || lastFailure.kind === 'local') {
@@ -86,4 +105,5 @@ export async function pushPendingOps(context: SyncContext, isolateSurveys: boole
   if (lastFailure) {
     throw lastFailure;
   }
+  return changes;
 }

@@ -1,4 +1,4 @@
-import type { UserProfile } from '@/api';
+import type { PullResponse, UserProfile } from '@/api';
 import { writeSettings } from '@/core/database/settingsTable';
 import { logError } from '@/core/logging/logError';
 import { classifyError, type RequestFailure } from '@/core/transport/requestFailure';
@@ -75,26 +75,25 @@ export class SyncEngine {
       return;
     }
     const { storage, syncStore } = this.context;
+    let firstPage: PullResponse | null = null;
     if (this.canSend(triggers, this.pushBackoff)) {
       syncStore.setState({ phase: 'pushing' });
-      // After a 5xx, one survey must not block the others.
-      const isolateSurveys = this.pushFailure?.kind === 'server';
-      this.pushFailure = await this.runStep(this.pushBackoff, () =>
-        pushPendingOps(this.context, isolateSurveys),
-      );
+      this.pushFailure = await this.runStep(this.pushBackoff, async () => {
+        firstPage = await pushPendingOps(this.context, this.pushFailure !== null);
+      });
     }
     syncStore.setState({ phase: 'pulling' });
-    const pullFailure = await this.runStep(this.pullBackoff, () => this.downloadChanges());
+    const pullFailure = await this.runStep(this.pullBackoff, () => this.downloadChanges(firstPage));
     const failureMessage = (this.pushFailure ?? pullFailure)?.message ?? null;
     syncStore.setState({ phase: 'idle', pullProgress: null, failureMessage });
     storage.notifyChanged('sync');
   }
 
-  private async downloadChanges(): Promise<void> {
+  private async downloadChanges(firstPage: PullResponse | null): Promise<void> {
     const { storage } = this.context;
-    this.options.onUserPulled(await pullSurveys(this.context));
-    await downloadRateSets(this.context);
+    this.options.onUserPulled(await pullSurveys(this.context, firstPage));
     await removeObsoleteData(storage);
+    await downloadRateSets(this.context);
     if (this.pushFailure === null) {
       const lastSyncedAt = storage.getCurrentTime().toISOString();
       await storage.database.runQuery((connection) => writeSettings(connection, { lastSyncedAt }));

@@ -1,3 +1,5 @@
+import gzip
+import json
 from contextlib import contextmanager
 
 import pytest
@@ -39,6 +41,40 @@ async def test_query_count_does_not_grow_with_op_count(app, builder, surveyor_cl
         await push_ops(surveyor_client, *large_batch)
 
     assert len(large_statements) == len(small_statements)
+
+
+async def push_gzip_body(client, content):
+    headers = {"Content-Type": "application/json", "Content-Encoding": "gzip"}
+    return await client.post("/sync/push", content=content, headers=headers)
+
+
+async def test_gzipped_push_is_applied(builder, surveyor_client):
+    body = json.dumps({"ops": [build_record_op(await builder.create_survey(), "photo")]})
+
+    response = await push_gzip_body(surveyor_client, gzip.compress(body.encode()))
+
+    assert response.json()["results"][0]["outcome"] == "applied"
+
+
+async def test_size_limit_applies_to_decompressed_body(surveyor_client):
+    response = await push_gzip_body(surveyor_client, gzip.compress(b" " * 10_000_001))
+
+    assert response.status_code == 413
+    assert "10 MB" in response.json()["message"]
+
+
+async def test_corrupt_gzip_is_refused(surveyor_client):
+    response = await push_gzip_body(surveyor_client, b"not gzip")
+
+    assert response.status_code == 400
+
+
+async def test_push_with_cursor_returns_its_own_changes(builder, surveyor_client):
+    ops = [build_record_op(await builder.create_survey(), "photo")]
+
+    response = await surveyor_client.post("/sync/push", params={"since": 1}, json={"ops": ops})
+
+    assert len(response.json()["changes"]["surveys"][0]["photos"]) == 1
 
 
 @pytest.fixture

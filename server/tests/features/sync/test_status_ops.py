@@ -23,7 +23,7 @@ async def completable_survey(builder):
 
 
 async def test_start_stores_device_time(builder, surveyor_client):
-    survey = await builder.create_survey()
+    survey = await builder.create_survey(created_at=datetime.fromisoformat("2026-01-01T00:00Z"))
 
     await push_ops(surveyor_client, build_status_op(survey, "in_progress"))
 
@@ -108,6 +108,18 @@ async def test_completion_time_is_never_in_the_future(builder, surveyor_client, 
     await push_ops(surveyor_client, op)
 
     assert (await builder.reload_row(completable_survey)).completed_at <= get_current_time()
+
+
+async def test_completion_time_never_precedes_assignment(
+    builder, surveyor_client, completable_survey
+):
+    op = build_status_op(completable_survey, "completed", statusChangedAt="1970-01-01T00:00:00Z")
+
+    await push_ops(surveyor_client, op)
+
+    assert (
+        await builder.reload_row(completable_survey)
+    ).completed_at == completable_survey.created_at
 
 
 async def test_completion_reinstates_cancelled_survey(builder, surveyor_client, completable_survey):

@@ -1,11 +1,12 @@
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_scope
+from gable.core.database import SessionFactory
+from gable.core.dependencies import begin_snapshot
 from gable.features.surveys.details import load_survey_details
 from gable.features.sync.schemas import PullResponse
 from gable.models.accounts import User
@@ -29,11 +30,19 @@ def build_device_scope(caller: Caller) -> ColumnElement[bool]:
     )
 
 
-async def update_last_synced_time(session: AsyncSession, *, user_id: UUID) -> None:
-    await session.execute(update(User).where(User.id == user_id).values(last_synced_at=func.now()))
+async def pull_changes(
+    session_factory: SessionFactory, *, caller: Caller, since: int
+) -> PullResponse:
+    # Inside the snapshot, this write would fail when two devices pull at once.
+    async with session_factory.begin() as session:
+        await session.execute(
+            update(User).where(User.id == caller.user_id).values(last_synced_at=func.now())
+        )
+    async with session_factory() as session:
+        return await read_page(await begin_snapshot(session), caller, since)
 
 
-async def pull_changes(session: AsyncSession, *, caller: Caller, since: int) -> PullResponse:
+async def read_page(session: AsyncSession, caller: Caller, since: int) -> PullResponse:
     result = await session.execute(
         select(User, func.coalesce(ChangeCounter.value, 0), RateSet.id)
         .outerjoin(ChangeCounter, ChangeCounter.surveyor_id == User.id)

@@ -86,10 +86,6 @@ class OpResult(ApiModel):
     current_survey: SurveySummary | None
 
 
-class PushResponse(ApiModel):
-    results: list[OpResult]
-
-
 class PullResponse(ApiModel):
     surveys: list[SurveyDetail]
     visible_survey_ids: list[UUID]
@@ -98,3 +94,8 @@ class PullResponse(ApiModel):
     user: UserProfile
     cursor: int
     has_more: bool
+
+
+class PushResponse(ApiModel):
+    results: list[OpResult]
+    changes: PullResponse | None

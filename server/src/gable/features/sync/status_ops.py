@@ -35,8 +35,8 @@ def apply_status_op(state: PushState, survey: SurveyState, op: SurveyStatusOp) -
     if survey.row.status not in PRECEDING_STATUSES[new_status]:
         raise OpConflictError("invalid_transition", CONFLICT_MESSAGES[survey.row.status])
 
-    # With a fast device clock, the survey would outrank every later survey of its property.
-    changed_at = min(op.payload.status_changed_at, get_current_time())
+    # A wrong device clock would misorder this survey among the other surveys of its property.
+    changed_at = min(max(op.payload.status_changed_at, survey.row.created_at), get_current_time())
     if new_status == SurveyStatus.IN_PROGRESS:
         start_survey(state, survey, op.payload.rate_set_id, changed_at)
         event_kind = SurveyEventKind.STARTED
