@@ -10,7 +10,7 @@ import { openUserDatabase } from '@/core/device/userDatabase';
 import { logError } from '@/core/logging/logError';
 
 import { CameraViewfinder } from './CameraViewfinder';
-import { getCoordinates } from './location';
+import { createCoordinatesReader } from './location';
 import { createPhotoFileStore } from './photoFileStore';
 
 function acquireWakeLock(): () => void {
@@ -35,7 +35,7 @@ export const nativeCaptureAdapters: CaptureAdapters = {
   openDatabase: openUserDatabase,
   createPhotoFileStore,
   pickLibraryImage,
-  getCoordinates,
+  getCoordinates: createCoordinatesReader(),
   getFreeByteCount: () => Paths.availableDiskSpace,
   acquireWakeLock,
   openSystemSettings: () => Linking.openSettings(),
