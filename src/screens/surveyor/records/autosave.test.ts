@@ -30,6 +30,17 @@ it('does not save the valid prefix of an invalid value, or the year derived from
   expect(saveChanges).not.toHaveBeenCalled();
 });
 
+it('prefers a corrected value to its rollback', async () => {
+  const { autosave, saveChanges } = setUpAutosave();
+  const rollbackValues = { remainingLifeYears: '20' };
+
+  autosave.queueEdit('kitchen', { remainingLifeYears: '61' }, rollbackValues);
+  autosave.queueEdit('kitchen', { remainingLifeYears: '16' }, rollbackValues);
+  await autosave.flushDrafts();
+
+  expect(saveChanges.mock.calls).toStrictEqual([['kitchen', { remainingLifeYears: 16 }]]);
+});
+
 it('saves text that was typed during a write', async () => {
   const { autosave, saveChanges } = setUpAutosave();
   saveChanges.mockImplementationOnce(async () =>

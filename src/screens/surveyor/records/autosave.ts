@@ -11,7 +11,7 @@ export type AutosaveStatus = 'saved' | 'saving' | 'invalid' | 'failed';
 export type FieldErrors = Partial<Record<string, string>>;
 
 interface AutosaveState<Values> {
-  /** Each row's edited fields that are not stored yet: waiting, invalid or failed. */
+  /** Each row's edited fields that are not stored yet: queued, invalid or failed. */
   drafts: Record<string, Partial<Values>>;
   status: AutosaveStatus;
 }
@@ -19,7 +19,9 @@ interface AutosaveState<Values> {
 export interface Autosave<Values> {
   store: StoreApi<AutosaveState<Values>>;
   getErrors(draft: Partial<Values>): FieldErrors;
-  queueEdit(rowKey: string, edit: Partial<Values>): void;
+  getValidFields(draft: Partial<Values>): Partial<Values>;
+  /** While `edit` is invalid, its fields are stored with their `rollbackValues`. */
+  queueEdit(rowKey: string, edit: Partial<Values>, rollbackValues?: Partial<Values>): void;
   discardDraft(rowKey: string): void;
   /** Stores every valid field now. Resolves to whether no draft remains. */
   flushDrafts(): Promise<boolean>;
@@ -47,6 +49,7 @@ export function createAutosave<Values, Changes>(
   saveChanges: (rowKey: string, changes: Changes) => Promise<void>,
 ): Autosave<Values> {
   const store = createStore<AutosaveState<Values>>(() => ({ drafts: {}, status: 'saved' }));
+  const rollbacks = new Map<string, Partial<Values>>();
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
   let lastFlush = Promise.resolve(true);
 
@@ -72,11 +75,16 @@ export function createAutosave<Values, Changes>(
   }
 
   async function saveDraft(rowKey: string): Promise<void> {
+    const rollback = rollbacks.get(rowKey);
     const validFields = getValidFields(getDraft(rowKey));
-    if (!hasFields(validFields)) {
+    const savedFields = { ...rollback, ...validFields };
+    if (!hasFields(savedFields)) {
       return;
     }
-    await saveChanges(rowKey, draftSchema.parse(validFields));
+    await saveChanges(rowKey, draftSchema.parse(savedFields));
+    if (rollbacks.get(rowKey) === rollback) {
+      rollbacks.delete(rowKey);
+    }
     // A field that was edited again during the write stays in the draft.
     const savedValues = new Map(Object.entries(validFields));
     setDraft(
@@ -110,7 +118,15 @@ export function createAutosave<Values, Changes>(
     return lastFlush;
   }
 
-  function queueEdit(rowKey: string, edit: Partial<Values>): void {
+  function queueEdit(
+    rowKey: string,
+    edit: Partial<Values>,
+    rollbackValues?: Partial<Values>,
+  ): void {
+    if (rollbackValues && hasFields(getErrors(edit))) {
+      const rollback = filterFields(getValidFields(rollbackValues), (name) => name in edit);
+      rollbacks.set(rowKey, { ...rollbacks.get(rowKey), ...rollback });
+    }
     setDraft(rowKey, mergeEdit(getDraft(rowKey), edit));
     store.setState(({ status }) => ({ status: status === 'failed' ? status : 'saving' }));
     clearTimeout(flushTimer);
@@ -118,9 +134,10 @@ export function createAutosave<Values, Changes>(
   }
 
   function discardDraft(rowKey: string): void {
+    rollbacks.delete(rowKey);
     setDraft(rowKey, {});
     void flushDrafts();
   }
 
-  return { store, getErrors, queueEdit, discardDraft, flushDrafts };
+  return { store, getErrors, getValidFields, queueEdit, discardDraft, flushDrafts };
 }

@@ -10,12 +10,19 @@ interface FieldBinding<Values> {
   name: keyof Values & string;
 }
 
-function useBoundProps<Values>({ form, name }: FieldBinding<Values>): Partial<TextFieldProps> {
+function useBoundProps<Values>(
+  { form, name }: FieldBinding<Values>,
+  isMultiline = false,
+): Partial<TextFieldProps> {
+  // Notes that grow too long keep their valid prefix.
+  const queueEdit = isMultiline ? form.queueEdit : form.queueAtomicEdit;
+
   return {
     value: String(form.values[name]),
     error: form.errors[name],
     disabled: useLoadedSurvey().isReadOnly,
-    onChangeText: (text) => form.queueEdit({ [name]: text } as Partial<Values>),
+    onChangeText: (text) => queueEdit({ [name]: text } as Partial<Values>),
+    onFocus: form.setCheckpoint,
     onBlur: form.flushDrafts,
   };
 }
@@ -25,7 +32,7 @@ export function AutosaveTextField<Values>({
   name,
   ...fieldProps
 }: FieldBinding<Values> & TextFieldProps): ReactElement {
-  return <TextField {...useBoundProps({ form, name })} {...fieldProps} />;
+  return <TextField {...useBoundProps({ form, name }, fieldProps.multiline)} {...fieldProps} />;
 }
 
 export function AutosaveNumberField<Values>({

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { type Autosave, type FieldErrors, mergeEdit } from '../autosave';
@@ -8,6 +8,10 @@ export interface AutosaveForm<Values> {
   errors: FieldErrors;
   /** For typing: saves after a pause. */
   queueEdit: (edit: Partial<Values>) => void;
+  /** Like queueEdit, but an invalid edit restores the checkpoint: "61" never leaves "6" stored. */
+  queueAtomicEdit: (edit: Partial<Values>) => void;
+  /** Records the current valid values. Call it when a field gains focus. */
+  setCheckpoint: () => void;
   /** For a press: saves at once. */
   saveEdit: (edit: Partial<Values>) => void;
   discardEdits: () => void;
@@ -24,9 +28,16 @@ export function useAutosaveForm<Values>(
     () => autosave.store.getState().drafts[rowKey] ?? {},
   );
 
-  function queueEdit(edit: Partial<Values>): void {
+  const checkpoint = useRef(storedValues);
+  const errors = autosave.getErrors(edits);
+
+  function queueEdit(edit: Partial<Values>, rollbackValues?: Values): void {
     setEdits((previousEdits) => mergeEdit(previousEdits, edit));
-    autosave.queueEdit(rowKey, edit);
+    autosave.queueEdit(rowKey, edit, rollbackValues);
+  }
+
+  function setCheckpoint(): void {
+    checkpoint.current = { ...storedValues, ...autosave.getValidFields(edits) };
   }
 
   function saveEdit(edit: Partial<Values>): void {
@@ -41,8 +52,10 @@ export function useAutosaveForm<Values>(
 
   return {
     values: { ...storedValues, ...edits },
-    errors: autosave.getErrors(edits),
+    errors,
     queueEdit,
+    queueAtomicEdit: (edit) => queueEdit(edit, checkpoint.current),
+    setCheckpoint,
     saveEdit,
     discardEdits,
     flushDrafts: autosave.flushDrafts,
