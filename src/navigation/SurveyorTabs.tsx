@@ -2,8 +2,11 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 
 import { ConsumedInset } from '@/components/layout/ConsumedInset';
+import { OFFLINE_MESSAGE } from '@/components/layout/OfflineBanner';
 import { TabBar } from '@/components/layout/TabBar';
 import { usePendingItemCount } from '@/hooks/surveyor/deviceQueries';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import type { SurveyorTabParams } from '@/screens/routes';
 import { SurveyorAccountScreen } from '@/screens/surveyor/account/SurveyorAccountScreen';
 import { MySurveysScreen } from '@/screens/surveyor/my-surveys/MySurveysScreen';
@@ -31,6 +34,9 @@ function SurveyorTabBar({ state, navigation }: BottomTabBarProps): ReactElement 
 }
 
 export function SurveyorTabs(): ReactElement {
+  // Each mounted screen has its own OfflineBanner, so the banner cannot make this announcement.
+  useAnnouncement(!useIsConnected() && OFFLINE_MESSAGE);
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}

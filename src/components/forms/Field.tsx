@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface FieldProps {
   /** Also the control's accessible name. */
@@ -22,6 +23,8 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <Stack gap="xs" style={style}>
       {!isLabelHidden && (

@@ -7,6 +7,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useControlSize } from '@/hooks/useControlSize';
 import { palette, radii, space, tones } from '@/theme/tokens';
 import { typeScale } from '@/theme/typography';
@@ -23,7 +24,7 @@ interface PickerControlProps {
   disabled: boolean;
 }
 
-/** Our own box over the platform's picker. The iOS picker is a wheel, so it opens in a dialog. */
+/** A styled box over the platform's picker. The iOS picker is a wheel, so it opens in a dialog. */
 export function PickerControl({
   label,
   options,
@@ -34,6 +35,7 @@ export function PickerControl({
   disabled,
 }: PickerControlProps): ReactElement {
   const { height, textVariant } = useControlSize();
+  const { isPhone } = useBreakpoints();
   const [isActive, setIsActive] = useState(false);
   const deactivate = (): void => setIsActive(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
@@ -52,7 +54,7 @@ export function PickerControl({
       <Text
         variant={textVariant}
         tone={isPlaceholder ? 'neutral' : undefined}
-        numberOfLines={1}
+        numberOfLines={isPhone ? undefined : 1}
         style={styles.value}
       >
         {selectedLabel}
@@ -66,6 +68,7 @@ export function PickerControl({
       selectedValue={value}
       enabled={!disabled}
       prompt={label}
+      {...(Platform.OS !== 'web' && { numberOfLines: 2 })}
       onValueChange={(selectedValue) => onChange(selectedValue)}
       onFocus={() => setIsActive(true)}
       onBlur={deactivate}

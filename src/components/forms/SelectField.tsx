@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette, tones } from '@/theme/tokens';
@@ -25,6 +25,10 @@ export function SelectField<Value extends string>({
 }: SelectFieldProps<Value>): ReactElement {
   const selectedOption = options.find((option) => option.value === value);
 
+  // Removing the placeholder after a choice would shift every row of an open native picker.
+  const [wasInitiallyEmpty] = useState(!selectedOption);
+  const hasPlaceholder = wasInitiallyEmpty || !selectedOption;
+
   function selectValue(pickedValue: string): void {
     const pickedOption = options.find((option) => option.value === pickedValue);
     if (pickedOption) {
@@ -36,7 +40,7 @@ export function SelectField<Value extends string>({
     <Field {...fieldProps}>
       <PickerControl
         label={fieldProps.label}
-        options={selectedOption ? options : [{ value: '', label: placeholder }, ...options]}
+        options={hasPlaceholder ? [{ value: '', label: placeholder }, ...options] : options}
         value={selectedOption?.value ?? ''}
         onChange={selectValue}
         isPlaceholder={!selectedOption}

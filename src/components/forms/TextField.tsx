@@ -16,12 +16,13 @@ import { typeScale } from '@/theme/typography';
 import { Field, type FieldProps } from './Field';
 
 const ICON_SIZE = 22;
-const MULTILINE_HEIGHT = { minHeight: 72, maxHeight: 160 };
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, keyof FieldProps | 'ref' | 'left' | 'right' | 'mode'> {
   ref?: Ref<NativeTextInput>;
   icon?: IconName;
+  /** Marks the input when an enclosing Field shows its error. */
+  isInvalid?: boolean;
   /** A unit, such as "years". */
   suffix?: string;
   /** A control inside the field's right edge. */
@@ -33,6 +34,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isInvalid = Boolean(error),
   style,
   icon,
   suffix,
@@ -54,11 +56,14 @@ export function TextField({
           {...inputProps}
           mode="outlined"
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint ?? suffix}
+          // Paper limits the font scale to 1.5 by default, and 0 removes the limit.
+          maxFontSizeMultiplier={0}
+          aria-invalid={isInvalid}
           // Paper's `disabled` fades the value below a readable contrast.
           aria-disabled={disabled}
           editable={!disabled}
-          error={Boolean(error)}
+          error={isInvalid}
           multiline={multiline}
           outlineColor={disabled ? palette.track : palette.outline}
           style={[
@@ -71,6 +76,8 @@ export function TextField({
               paddingRight: Math.max(trailingWidth, space.md),
             },
             multiline && styles.multiline,
+            // Android cannot scroll an input that is not editable.
+            multiline && !disabled && styles.scrollable,
             contentStyle,
           ]}
         />
@@ -115,7 +122,8 @@ export function NumberField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { ...MULTILINE_HEIGHT, paddingTop: space.md, paddingBottom: space.md },
+  multiline: { minHeight: 72, paddingTop: space.md, paddingBottom: space.md },
+  scrollable: { maxHeight: 160 },
   adornment: {
     position: 'absolute',
     top: 0,

@@ -16,7 +16,7 @@ export function FooterTotal({ label, totalPence }: FooterTotalProps): ReactEleme
       <Text variant="bodyLarge" tone="neutral">
         {label}
       </Text>
-      <Text variant="title" tone="success">
+      <Text variant="title" tone={totalPence === null ? 'neutral' : 'success'}>
         {totalPence === null ? '—' : formatPence(totalPence)}
       </Text>
     </Row>

@@ -7,12 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { palette, space } from '@/theme/tokens';
 
+export const OFFLINE_MESSAGE = 'Offline. Your work is saved on this phone.';
+
 export function OfflineBanner({ message }: { message: string }): ReactElement | null {
   if (useIsConnected()) {
     return null;
   }
   return (
-    <Row role="status" aria-live="polite" style={styles.banner}>
+    <Row role="status" style={styles.banner}>
       <Icon name="wifi-off" size={18} color={palette.inverseText} />
       <Text weight="medium" tone="inverse" style={styles.message}>
         {message}

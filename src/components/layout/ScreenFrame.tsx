@@ -2,21 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Row, Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Stack } from '@/components/ui/Stack';
+import { useIsHeaderHidden } from '@/hooks/useIsHeaderHidden';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { palette, space } from '@/theme/tokens';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
-import { OfflineBanner } from './OfflineBanner';
+import { OFFLINE_MESSAGE, OfflineBanner } from './OfflineBanner';
 import { contentColumn } from './ScreenBody';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-export interface ScreenFrameProps {
-  title: string;
-  subtitle?: string;
-  onBack?: () => void;
-  trailing?: ReactNode;
+export interface ScreenFrameProps extends ScreenHeaderProps {
   /** Fixed below the body, and above the keyboard. */
   footer?: ReactNode;
   offlineMessage?: string;
@@ -25,36 +21,21 @@ export interface ScreenFrameProps {
 }
 
 export function ScreenFrame({
-  title,
-  subtitle,
-  onBack,
-  trailing,
   footer,
-  offlineMessage = 'Offline. Your work is saved on this phone.',
+  offlineMessage = OFFLINE_MESSAGE,
   children,
+  ...headerProps
 }: ScreenFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  usePageTitle(title);
+  const isHeaderHidden = useIsHeaderHidden();
+  usePageTitle(headerProps.title);
 
   return (
     <KeyboardSafeView>
       <View style={[styles.header, { paddingTop: insets.top }]}>
-        <Row gap="xs" style={[styles.headerRow, onBack && styles.headerRowWithBack]}>
-          {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-          <View style={styles.fill}>
-            <Text role="heading" aria-level={1} variant="title">
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text tone="neutral" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          {trailing}
-        </Row>
+        {!isHeaderHidden && <ScreenHeader {...headerProps} />}
       </View>
-      <OfflineBanner message={offlineMessage} />
+      {!isHeaderHidden && <OfflineBanner message={offlineMessage} />}
       <View style={styles.fill}>{children}</View>
       <View style={[Boolean(footer) && styles.footer, { paddingBottom: insets.bottom }]}>
         {Boolean(footer) && (
@@ -74,8 +55,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: palette.divider,
   },
-  headerRow: { minHeight: 64, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  headerRowWithBack: { paddingLeft: space.xs },
   footer: { backgroundColor: palette.surface, borderTopWidth: 1, borderTopColor: palette.divider },
   footerContent: { ...contentColumn, paddingVertical: space.md },
 });

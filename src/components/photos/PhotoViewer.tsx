@@ -8,6 +8,7 @@ import type { PhotoRecord } from '@/api';
 import { contentColumn } from '@/components/layout/ScreenBody';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { Overlay } from '@/components/ui/Overlay';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -73,12 +74,9 @@ export function PhotoViewer({
             color={palette.inverseText}
             onPress={onClose}
           />
-          <Text
-            variant="label"
-            tone="inverse"
-            aria-live="polite"
-            style={styles.counter}
-          >{`Photo ${index + 1} of ${photos.length}`}</Text>
+          <LiveText variant="label" tone="inverse" style={styles.counter}>
+            {`Photo ${index + 1} of ${photos.length}`}
+          </LiveText>
           {actions}
         </Row>
         <View style={styles.imageArea}>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { splitAddress } from '@/domain/formatting';
 import type { LocalSurveySummary } from '@/domain/localSurvey';
@@ -8,7 +8,7 @@ import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { discardSurvey } from '@/services/sync/discard';
 
-interface DiscardSurveyButtonProps extends Pick<ButtonProps, 'style'> {
+interface DiscardSurveyButtonProps {
   /** A survey whose `isVisible` is false. */
   survey: LocalSurveySummary;
   onDiscarded?: () => void;
@@ -17,7 +17,6 @@ interface DiscardSurveyButtonProps extends Pick<ButtonProps, 'style'> {
 export function DiscardSurveyButton({
   survey,
   onDiscarded,
-  style,
 }: DiscardSurveyButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { showMessage } = useSnackbar();
@@ -35,7 +34,6 @@ export function DiscardSurveyButton({
         variant="outlined"
         tone="error"
         onPress={() => setIsConfirming(true)}
-        style={style}
       />
       {isConfirming && (
         <ConfirmDialog

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { contentColumn } from '@/components/layout/ScreenBody';
 import { ScreenFrame, type ScreenFrameProps } from '@/components/layout/ScreenFrame';
 import { Notice } from '@/components/ui/Notice';
-import { Stack } from '@/components/ui/Stack';
 import { splitAddress } from '@/domain/formatting';
 import {
   getReadOnlyReason,
@@ -48,16 +47,18 @@ export function SurveyFrame({ survey, children, ...frameProps }: SurveyFrameProp
       {...frameProps}
     >
       {(readOnlyNotice !== null || survey.conflictNotice !== null) && (
-        <Stack style={styles.noticeBar}>
-          <Stack gap="sm" style={contentColumn}>
-            <ConflictNotice survey={survey} />
-            {readOnlyNotice && (
-              <Notice tone={readOnlyNotice.tone} icon="lock-outline">
-                {readOnlyNotice.message}
-              </Notice>
-            )}
-          </Stack>
-        </Stack>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.noticeBar}
+          contentContainerStyle={styles.notices}
+        >
+          <ConflictNotice survey={survey} />
+          {readOnlyNotice && (
+            <Notice tone={readOnlyNotice.tone} icon="lock-outline">
+              {readOnlyNotice.message}
+            </Notice>
+          )}
+        </ScrollView>
       )}
       {children}
     </ScreenFrame>
@@ -65,8 +66,12 @@ export function SurveyFrame({ survey, children, ...frameProps }: SurveyFrameProp
 }
 
 const styles = StyleSheet.create({
+  notices: { ...contentColumn, gap: space.sm, paddingVertical: space.sm },
   noticeBar: {
-    paddingVertical: space.sm,
+    flexGrow: 0,
+    flexShrink: 0,
+    // With large text, the notices would otherwise leave no height for the body.
+    maxHeight: '40%',
     backgroundColor: palette.surface,
     borderBottomWidth: 1,
     borderBottomColor: palette.divider,

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { KeyboardScrollView } from '@/components/layout/KeyboardScrollView';
+import { useIsHeaderHidden } from '@/hooks/useIsHeaderHidden';
 import { palette, radii, shadows, space } from '@/theme/tokens';
 
 import { Overlay } from './Overlay';
@@ -27,12 +28,14 @@ export function Dialog({
   maxWidth = 480,
   children,
 }: DialogProps): ReactElement {
+  const isHeaderHidden = useIsHeaderHidden();
+
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafeAreaView style={styles.viewport}>
           <View style={[styles.dialog, { maxWidth }]}>
-            <View style={styles.header}>
+            <View style={[styles.header, isHeaderHidden && styles.hidden]}>
               <Text role="heading" aria-level={2} variant="title">
                 {title}
               </Text>
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.overlay,
   },
   header: { padding: space.xl, paddingBottom: space.sm },
+  hidden: { display: 'none' },
   body: { flexGrow: 0 },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.xs },
   actions: { padding: space.xl, paddingTop: space.lg },

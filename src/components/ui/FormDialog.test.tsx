@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { FormDialog } from './FormDialog';
 
@@ -33,6 +34,23 @@ describe('FormDialog', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
 
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it("closes on VoiceOver's escape gesture", () => {
+    const { onClose } = renderDialog({ isDirty: false });
+
+    fireEvent(screen.getByText('Add property'), 'accessibilityEscape');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('dismisses a keyboard that is already open', () => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    renderDialog({});
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('ignores a second submit while it is busy', () => {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useControlSize } from '@/hooks/useControlSize';
 import { palette, space, type Tone, tones } from '@/theme/tokens';
 
@@ -36,6 +37,8 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactElement {
   const { textVariant } = useControlSize();
+  const { hasLargeText } = useBreakpoints();
+  const trailingContent = <TextSlot tone="neutral">{trailing}</TextSlot>;
   const content = (
     <>
       {icon && <Icon name={icon} color={tones[iconTone].main} />}
@@ -45,8 +48,9 @@ export function ListRow({
           {title}
         </TextSlot>
         {subtitle !== '' && <TextSlot tone="neutral">{subtitle}</TextSlot>}
+        {hasLargeText && <View style={styles.stackedTrailing}>{trailingContent}</View>}
       </View>
-      <TextSlot tone="neutral">{trailing}</TextSlot>
+      {!hasLargeText && trailingContent}
     </>
   );
   if (onPress === undefined) {
@@ -79,4 +83,5 @@ const styles = StyleSheet.create({
     borderBottomColor: palette.divider,
   },
   text: { flex: 1, paddingVertical: 1 },
+  stackedTrailing: { alignItems: 'flex-end' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, space, type Tone, tones } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -24,6 +25,8 @@ interface NoticeProps {
   title?: string;
   action?: { label: string; onPress: () => void };
   numberOfLines?: number;
+  /** A screen reader announces the notice when it appears. The default is true for an error. */
+  isAlert?: boolean;
   /** Text, or inline Text elements. */
   children?: ReactNode;
 }
@@ -34,11 +37,15 @@ export function Notice({
   title,
   action,
   numberOfLines,
+  isAlert = tone === 'error',
   children,
 }: NoticeProps): ReactElement {
+  const textParts = [title, children].filter((part) => typeof part === 'string');
+  useAnnouncement(isAlert && textParts.join(' '));
+
   return (
     <Row
-      role={tone === 'error' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       align="flex-start"
       style={[styles.notice, { backgroundColor: tones[tone].tint }]}
     >

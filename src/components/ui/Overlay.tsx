@@ -1,5 +1,5 @@
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -10,7 +10,7 @@ const IsNestedContext = createContext(false);
 interface OverlayProps {
   /** The accessible name. */
   label: string;
-  /** Called for Escape and Android's back button. */
+  /** Called for Escape, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   onBackdropPress?: () => void;
   isBackdropVisible?: boolean;
@@ -26,6 +26,14 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const isNested = use(IsNestedContext);
+
+  // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
+
   const content = (
     <SafeAreaProvider>
       <View
@@ -33,7 +41,9 @@ export function Overlay({
         onStartShouldSetResponder={() => true}
         onResponderRelease={onBackdropPress}
       />
-      <IsNestedContext value>{children}</IsNestedContext>
+      <View collapsable={false} onAccessibilityEscape={onClose} style={styles.content}>
+        <IsNestedContext value>{children}</IsNestedContext>
+      </View>
     </SafeAreaProvider>
   );
 
@@ -57,4 +67,7 @@ export function Overlay({
   );
 }
 
-const styles = StyleSheet.create({ backdrop: { backgroundColor: palette.backdrop } });
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: palette.backdrop },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

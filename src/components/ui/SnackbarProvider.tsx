@@ -1,9 +1,11 @@
 import { type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { classifyError } from '@/core/transport/requestFailure';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { type SnackbarAction, SnackbarContext, type SnackbarControls } from '@/hooks/useSnackbar';
 import { space } from '@/theme/tokens';
 
@@ -12,6 +14,10 @@ const FOOTER_CLEARANCE = 116;
 export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
   const { hasSideRail } = useBreakpoints();
   const [entry, setEntry] = useState<{ message: string; action?: SnackbarAction } | null>(null);
+  const bottom = Math.max(useKeyboardHeight(), hasSideRail ? space.lg : FOOTER_CLEARANCE);
+  // Paper's Snackbar is a live region, which iOS lacks.
+  useAnnouncement(Platform.OS === 'ios' && entry?.message);
+
   const controls = useMemo<SnackbarControls>(
     () => ({
       showMessage: (message, action) => setEntry({ message, action }),
@@ -31,7 +37,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
             action={entry.action}
             duration={entry.action ? Snackbar.DURATION_LONG : Snackbar.DURATION_SHORT}
             onDismiss={() => setEntry(null)}
-            wrapperStyle={[styles.wrapper, { bottom: hasSideRail ? space.lg : FOOTER_CLEARANCE }]}
+            wrapperStyle={[styles.wrapper, { bottom }]}
           >
             {entry.message}
           </Snackbar>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { classifyError } from '@/core/transport/requestFailure';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { palette, radii, space, type Tone, tones } from '@/theme/tokens';
 
 import { Button, type ButtonProps } from './Button';
@@ -76,6 +77,7 @@ interface ErrorViewProps {
 export function ErrorView({ error, onRetry, isRetrying }: ErrorViewProps): ReactElement {
   const { kind, message } = classifyError(error);
   const isUnreachable = kind === 'unreachable';
+  useAnnouncement(message);
   return (
     <View role="alert">
       <EmptyView

@@ -27,7 +27,7 @@ export function ReadOnlySurveyCard({ survey }: { survey: SurveyListItem }): Reac
         </Stack>
       </Row>
       {Boolean(returnComment) && (
-        <Notice tone="error" icon="message-alert-outline">
+        <Notice tone="error" icon="message-alert-outline" isAlert={false}>
           {returnComment}
         </Notice>
       )}

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { LiveText } from '@/components/ui/LiveText';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { palette, radii, tones } from '@/theme/tokens';
@@ -52,9 +53,9 @@ export function CodeField({ value, error, onChange, onSubmit }: CodeFieldProps):
         />
       </View>
       {error !== undefined && (
-        <Text role="alert" tone="error">
+        <LiveText role="alert" tone="error">
           {error}
-        </Text>
+        </LiveText>
       )}
     </Stack>
   );

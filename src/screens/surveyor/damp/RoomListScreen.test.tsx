@@ -61,11 +61,18 @@ it('drops the cause when there is no damp', async () => {
   expect(screen.queryByText('Suspected cause')).toBeNull();
 });
 
-it('deletes a room after a question that names it', async () => {
+it('names the room in its delete dialog', async () => {
   await renderRoom();
 
   await pressButton('Delete room');
+
   expect(screen.getByRole('heading', { name: 'Delete Bedroom 2?' })).toBeVisible();
+});
+
+it('deletes a room after confirmation', async () => {
+  await renderRoom();
+
+  await pressButton('Delete room');
   await pressButton('Delete');
 
   expect(await screen.findByText('No rooms yet')).toBeVisible();

@@ -76,10 +76,17 @@ it('shows the last approved grade', async () => {
   expect(screen.getByText('Last survey: 2 Fair, November 2026')).toBeVisible();
 });
 
-it('stores the suggested life only when it is pressed', async () => {
+it('stores a grade without its suggested life', async () => {
+  const { expectStored } = await renderCaptureScreen('ElementList');
+
+  await pressTile('3 Poor');
+
+  await expectStored({ elementFindings: [{ grade: 3, remainingLifeYears: null }] });
+});
+
+it('stores the suggested life when it is pressed', async () => {
   const { expectStored } = await renderCaptureScreen('ElementList');
   await pressTile('3 Poor');
-  await expectStored({ elementFindings: [{ grade: 3, remainingLifeYears: null }] });
 
   await pressButton('Use suggested life: 5 years');
 

@@ -70,6 +70,17 @@ it('refuses a remaining life of 61 and keeps the last valid value', async () => 
   await expectStored({ elementFindings: [{ remainingLifeYears: 20 }, {}] });
 });
 
+it('restores the value at focus when a saved 6 becomes 61', async () => {
+  const { expectStored } = await renderGradedKitchen();
+  fireEvent(screen.getByLabelText('Remaining life'), 'focus');
+  await enterText('Remaining life', '6');
+  await expectStored({ elementFindings: [{ remainingLifeYears: 6 }, {}] });
+
+  await enterText('Remaining life', '61');
+
+  await expectStored({ elementFindings: [{ remainingLifeYears: 20, renewalYear: null }, {}] });
+});
+
 it('keeps an invalid value while its row is closed', async () => {
   await renderGradedKitchen();
   await enterText('Remaining life', '61');

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import {
   attachPhoto,
@@ -39,6 +40,29 @@ it('requires an urgency', async () => {
   await expectStored({ hazards: [] });
 });
 
+it("announces a field's error to a screen reader", async () => {
+  await renderCaptureScreen('HazardEditor');
+  await fillHazardExceptUrgency();
+
+  await pressButton('Save hazard');
+  await screen.findByText('Choose one.');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'Urgency: Choose one.',
+    { queue: true },
+  );
+});
+
+it('scrolls to the required choices when Save is refused', async () => {
+  await renderCaptureScreen('HazardEditor');
+  jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await pressButton('Save hazard');
+  await screen.findAllByText('Choose one.');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 });
+});
+
 it('shows a failed local save and keeps the input', async () => {
   const { setDatabaseWritable } = await renderCaptureScreen('HazardEditor');
   await fillHazardExceptUrgency();
@@ -61,7 +85,7 @@ it('asks before a system back action discards typed input', async () => {
   expect(screen.getByLabelText('Description')).toHaveDisplayValue('Exposed cable');
 });
 
-it('leaves an untouched form without a question', async () => {
+it('leaves an untouched form without confirmation', async () => {
   const { expectRoute } = await renderCaptureScreen('HazardEditor');
 
   await pressButton('Back');

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildProperty } from '@test/builders';
 import { createSurveyorDevice, renderSurveyorApp } from '@test/renderSurveyorApp';
@@ -76,6 +77,16 @@ describe('My surveys', () => {
     device.setOnline(false);
 
     expect(screen.getByText('Offline. Your work is saved on this phone.')).toBeOnTheScreen();
+  });
+
+  it('announces a lost connection to a screen reader', async () => {
+    const device = createSurveyorDevice();
+    await renderSurveyorApp(device);
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+
+    device.setOnline(false);
+
+    expect(announce.mock.calls).toEqual([[expect.stringMatching(/^Offline/), { queue: true }]]);
   });
 
   it('keeps the list and gives the cause when a refresh fails', async () => {

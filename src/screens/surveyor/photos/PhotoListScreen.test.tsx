@@ -12,6 +12,15 @@ async function renderOpenPhoto(status: 'in_progress' | 'completed' = 'in_progres
   return rendered;
 }
 
+async function renderDeniedCamera() {
+  const rendered = await renderCaptureScreen('PhotoList');
+  rendered.capture.camera.getPermission.mockResolvedValue('denied');
+  rendered.capture.camera.requestPermission.mockResolvedValue('denied');
+  await pressButton('Add photo');
+  await screen.findByText(/Camera access is off/);
+  return rendered;
+}
+
 it('saves a photo with its caption and position', async () => {
   const { expectStored } = await renderCaptureScreen('PhotoList');
 
@@ -82,13 +91,16 @@ it("keeps a library photo's own time, and gives it no position", async () => {
   expect(capture.getCoordinates).not.toHaveBeenCalled();
 });
 
-it('enables the camera on return from Settings', async () => {
-  const { capture, dependencies } = await renderCaptureScreen('PhotoList');
-  capture.camera.getPermission.mockResolvedValue('denied');
-  capture.camera.requestPermission.mockResolvedValue('denied');
-  await pressButton('Add photo');
+it('opens Settings when the camera is denied', async () => {
+  const { capture } = await renderDeniedCamera();
+
   await pressButton('Open Settings');
+
   expect(capture.openSystemSettings).toHaveBeenCalled();
+});
+
+it('enables the camera on return from Settings', async () => {
+  const { capture, dependencies } = await renderDeniedCamera();
 
   capture.camera.getPermission.mockResolvedValue('granted');
   act(() => dependencies.setLifecycleState('foreground'));

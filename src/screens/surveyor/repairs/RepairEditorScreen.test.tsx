@@ -89,12 +89,18 @@ it('goes back from an untouched form to the same search results', async () => {
   expect(await screen.findByText('1 match in Test rates')).toBeVisible();
 });
 
-it('tells the surveyor to phone about an emergency, and offers a hazard', async () => {
-  const { expectRoute } = await renderNewRepair();
+it('tells the surveyor to phone about an emergency', async () => {
+  await renderNewRepair();
 
   await pressTile('Emergency');
 
   expect(screen.getByText(/Phone the office now/)).toBeVisible();
+});
+
+it('opens the hazard editor from an emergency repair', async () => {
+  const { expectRoute } = await renderNewRepair();
+  await pressTile('Emergency');
+
   await pressButton('Also record a hazard');
   await expectRoute('HazardEditor');
 });

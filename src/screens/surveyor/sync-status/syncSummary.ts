@@ -1,5 +1,6 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 
+import { describeReceivedBytes } from '@/components/sync/downloadText';
 import type { IconName } from '@/components/ui/Icon';
 import { formatCount, formatDate } from '@/domain/formatting';
 import type { SyncActivity, TransferProgress } from '@/services/sync/syncStore';
@@ -23,6 +24,7 @@ function describeTransfer({
   phase,
   uploadProgress,
   pullProgress,
+  rateDownloadByteCount,
   queuedCount,
 }: SyncStatus): SyncSummary | null {
   const upload = {
@@ -40,7 +42,11 @@ function describeTransfer({
     };
   }
   if (phase === 'downloading_rates') {
-    return { ...download, title: 'Downloading the schedule of rates' };
+    return {
+      ...download,
+      title: 'Downloading the schedule of rates',
+      hint: `${describeReceivedBytes(rateDownloadByteCount)} ${download.hint}`,
+    };
   }
   if (pullProgress) {
     return { ...download, title: 'Downloading your surveys', progress: pullProgress };

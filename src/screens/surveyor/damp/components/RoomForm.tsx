@@ -4,6 +4,7 @@ import type { DampFindingRecord } from '@/api';
 import { buildOptions } from '@/components/forms/options';
 import { SelectField } from '@/components/forms/SelectField';
 import { TileSelector } from '@/components/forms/TileSelector';
+import { EqualColumns } from '@/components/ui/EqualColumns';
 import type { RoomValues } from '@/domain/captureForms';
 import { isPhotoRequired } from '@/domain/completion';
 import { DAMP_CAUSE_LABELS, DAMP_SEVERITY_LABELS } from '@/domain/labels';
@@ -13,7 +14,6 @@ import { PhotoField } from '../../photos/components/PhotoField';
 import type { Autosave } from '../../records/autosave';
 import { AutosaveNumberField, AutosaveTextField } from '../../records/components/AutosaveFields';
 import { DeleteRecordButton } from '../../records/components/DeleteRecordButton';
-import { FieldPair } from '../../records/components/FieldPair';
 import { LinkedRecords } from '../../records/components/LinkedRecords';
 import { useAutosaveForm } from '../../records/hooks/useAutosaveForm';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
@@ -59,7 +59,7 @@ export function RoomForm({ room, hasPhoto, autosave }: RoomFormProps): ReactElem
             : undefined
         }
       />
-      <FieldPair>
+      <EqualColumns>
         <AutosaveNumberField
           form={form}
           name="areaM2"
@@ -68,7 +68,7 @@ export function RoomForm({ room, hasPhoto, autosave }: RoomFormProps): ReactElem
           allowsDecimal
         />
         <AutosaveNumberField form={form} name="humidityPct" label="Humidity" suffix="%" />
-      </FieldPair>
+      </EqualColumns>
       {hasDamp && (
         <SelectField
           label="Suspected cause"

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { SuggestionChips } from '@/components/forms/SuggestionChips';
+import { EqualColumns } from '@/components/ui/EqualColumns';
 import type { ElementValues } from '@/domain/captureForms';
 import { buildRemainingLifeEdit, buildRenewalYearEdit } from '@/domain/elementLife';
 import { formatCount } from '@/domain/formatting';
 import { useSurveyorServices } from '@/hooks/surveyor/useSurveyorServices';
 
 import { AutosaveNumberField } from '../../records/components/AutosaveFields';
-import { FieldPair } from '../../records/components/FieldPair';
 import type { AutosaveForm } from '../../records/hooks/useAutosaveForm';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 
@@ -28,27 +28,30 @@ export function LifeFields({ form, suggestedLife }: LifeFieldsProps): ReactEleme
 
   return (
     <>
-      <FieldPair>
+      <EqualColumns>
         <AutosaveNumberField
           form={form}
           name="remainingLifeYears"
           label="Remaining life"
           suffix="years"
-          onChangeText={(text) => form.queueEdit(buildRemainingLifeEdit(text, currentYear))}
+          onChangeText={(text) => form.queueAtomicEdit(buildRemainingLifeEdit(text, currentYear))}
         />
         <AutosaveNumberField
           form={form}
           name="renewalYear"
           label="Renewal year"
           error={isTypingYear ? undefined : form.errors.renewalYear}
-          onChangeText={(text) => form.queueEdit(buildRenewalYearEdit(text, currentYear))}
-          onFocus={() => setIsYearFocused(true)}
+          onChangeText={(text) => form.queueAtomicEdit(buildRenewalYearEdit(text, currentYear))}
+          onFocus={() => {
+            setIsYearFocused(true);
+            form.setCheckpoint();
+          }}
           onBlur={() => {
             setIsYearFocused(false);
             form.flushDrafts();
           }}
         />
-      </FieldPair>
+      </EqualColumns>
       {hasSuggestion && !isReadOnly && (
         <SuggestionChips
           icon="lightbulb-outline"

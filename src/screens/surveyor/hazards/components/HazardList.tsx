@@ -32,7 +32,7 @@ export function HazardList(): ReactElement {
           <EmptyView
             icon="alert-outline"
             title="No hazards recorded"
-            message={isReadOnly ? undefined : 'Add anything that could harm someone in this home.'}
+            message={isReadOnly ? undefined : 'Add anything that could harm a resident.'}
           />
         }
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { describeReceivedBytes } from '@/components/sync/downloadText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row, Stack } from '@/components/ui/Stack';
@@ -13,6 +14,7 @@ import { tones } from '@/theme/tokens';
 export function DownloadProgress(): ReactElement | null {
   const phase = useSyncActivity((activity) => activity.phase);
   const progress = useSyncActivity((activity) => activity.pullProgress);
+  const byteCount = useSyncActivity((activity) => activity.rateDownloadByteCount);
   const isFirstDownload = useLastSyncedAt().data === null && phase !== 'idle';
   const isRateDownload = phase === 'downloading_rates';
   if (!isFirstDownload && !isRateDownload && progress === null) {
@@ -27,7 +29,10 @@ export function DownloadProgress(): ReactElement | null {
           <Text variant="label">
             {isRateDownload ? 'Downloading the schedule of rates' : 'Downloading your surveys'}
           </Text>
-          <Text tone="neutral">Stay connected until this finishes.</Text>
+          <Text tone="neutral">
+            {isRateDownload && `${describeReceivedBytes(byteCount)} `}Stay connected until this
+            finishes.
+          </Text>
         </Stack>
       </Row>
       {progress && !isRateDownload && (

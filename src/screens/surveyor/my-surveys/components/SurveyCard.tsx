@@ -14,6 +14,7 @@ import { joinDetails, splitAddress } from '@/domain/formatting';
 import { SURVEY_TYPE_LABELS } from '@/domain/labels';
 import { getReadOnlyReason, type LocalSurveySummary } from '@/domain/localSurvey';
 import { getOpenReturnComment } from '@/domain/surveyTabs';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { STATUS_APPEARANCE } from '@/theme/appearance';
 import { palette, space, tones } from '@/theme/tokens';
 
@@ -27,6 +28,8 @@ export const SurveyCard = memo(function SurveyCard({
   onOpen,
 }: SurveyCardProps): ReactElement {
   const { property, status, dueDate, noAccessCount, conflictNotice, isVisible } = survey;
+  const { hasLargeText } = useBreakpoints();
+  const syncBadge = <SyncBadge syncState={survey.syncState} />;
   const returnComment = getOpenReturnComment(survey);
   const pinTone = isVisible ? STATUS_APPEARANCE[status].tone : 'neutral';
 
@@ -43,20 +46,21 @@ export const SurveyCard = memo(function SurveyCard({
         <Icon name="chevron-right" color={palette.secondaryText} />
       </Row>
       {returnComment !== null && (
-        <Notice tone="error" icon="message-alert-outline" numberOfLines={3}>
+        <Notice tone="error" icon="message-alert-outline" isAlert={false} numberOfLines={3}>
           {returnComment}
         </Notice>
       )}
       {conflictNotice !== null && <Notice tone="warning">{conflictNotice}</Notice>}
-      <Row wrap>
-        {isVisible ? <StatusBadge status={status} /> : <Badge label="Reassigned or cancelled" />}
-        {dueDate !== null && getReadOnlyReason(survey) === null && (
-          <DueDateBadge dueDate={dueDate} />
-        )}
-        {noAccessCount > 0 && <Badge label={`No access × ${noAccessCount}`} icon="door-closed" />}
-        <View style={styles.syncBadge}>
-          <SyncBadge syncState={survey.syncState} />
-        </View>
+      <Row align="flex-start">
+        <Row wrap flex={1}>
+          {isVisible ? <StatusBadge status={status} /> : <Badge label="Reassigned or cancelled" />}
+          {dueDate !== null && getReadOnlyReason(survey) === null && (
+            <DueDateBadge dueDate={dueDate} />
+          )}
+          {noAccessCount > 0 && <Badge label={`No access × ${noAccessCount}`} icon="door-closed" />}
+          {hasLargeText && syncBadge}
+        </Row>
+        {!hasLargeText && <View style={styles.syncBadge}>{syncBadge}</View>}
       </Row>
     </Pressable>
   );
@@ -64,5 +68,5 @@ export const SurveyCard = memo(function SurveyCard({
 
 const styles = StyleSheet.create({
   card: { ...cardSurface, gap: space.sm, padding: space.lg },
-  syncBadge: { marginLeft: 'auto' },
+  syncBadge: { minHeight: space.xxl, justifyContent: 'center' },
 });

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { FooterTotal } from '@/components/layout/FooterTotal';
 import { DiscardSurveyButton } from '@/components/sync/DiscardSurveyButton';
 import type { LoadedSurvey } from '@/components/sync/SurveyLoader';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Stack';
+import { EqualColumns } from '@/components/ui/EqualColumns';
 import { formatCount, joinDetails } from '@/domain/formatting';
 import { useDeviceMutation } from '@/hooks/surveyor/useDeviceMutation';
 import { useSnackbar } from '@/hooks/useSnackbar';
@@ -36,43 +35,26 @@ export function OverviewFooter({
         totalPence={survey.repairTotalPence}
       />
       {isReadOnly ? (
-        <Row align="stretch">
+        <EqualColumns>
           {!survey.isVisible && (
-            <DiscardSurveyButton
-              survey={survey}
-              onDiscarded={navigation.goBack}
-              style={styles.button}
-            />
+            <DiscardSurveyButton survey={survey} onDiscarded={navigation.goBack} />
           )}
-          <Button
-            label="View findings"
-            variant="outlined"
-            onPress={openFindings}
-            style={styles.button}
-          />
-        </Row>
+          <Button label="View findings" variant="outlined" onPress={openFindings} />
+        </EqualColumns>
       ) : (
-        <Row align="stretch">
-          <Button
-            label="Complete"
-            variant="outlined"
-            onPress={openCompletion}
-            style={styles.button}
-          />
+        <EqualColumns>
+          <Button label="Complete" variant="outlined" onPress={openCompletion} />
           {survey.status === 'assigned' ? (
             <Button
               label="Start"
               isBusy={start.isPending}
               onPress={() => start.mutate(survey.id)}
-              style={styles.button}
             />
           ) : (
-            <Button label="Continue" onPress={openFindings} style={styles.button} />
+            <Button label="Continue" onPress={openFindings} />
           )}
-        </Row>
+        </EqualColumns>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flex: 1 } });

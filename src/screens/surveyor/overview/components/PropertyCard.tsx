@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { StatusBadge } from '@/components/ui/DomainBadges';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatCount, joinDetails, splitAddress } from '@/domain/formatting';
 import { PROPERTY_TYPE_LABELS } from '@/domain/labels';
@@ -29,19 +30,17 @@ export function PropertyCard({ survey }: { survey: LocalSurveySummary }): ReactE
     <Card>
       <Row align="flex-start">
         <Icon name="map-marker" color={tones[pinTone].main} />
-        <Stack flex={1} gap="none">
-          <Row align="flex-start">
-            <Stack flex={1}>
-              <Text variant="heading" selectable>
-                {addressLine}
-              </Text>
-            </Stack>
-            {isVisible && <StatusBadge status={status} />}
-          </Row>
-          <Text tone="neutral" selectable>
-            {joinDetails(`${locality} ${property.postcode}`.trim(), property.reference)}
-          </Text>
-        </Stack>
+        <Row flex={1} wrap align="flex-start" justify="space-between">
+          <View style={styles.address}>
+            <Text variant="heading" selectable>
+              {addressLine}
+            </Text>
+            <Text tone="neutral" selectable>
+              {joinDetails(`${locality} ${property.postcode}`.trim(), property.reference)}
+            </Text>
+          </View>
+          {isVisible && <StatusBadge status={status} />}
+        </Row>
       </Row>
       <Row wrap gap="md">
         <PropertyAttribute
@@ -64,3 +63,5 @@ export function PropertyCard({ survey }: { survey: LocalSurveySummary }): ReactE
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ address: { flexShrink: 1 } });

@@ -10,7 +10,12 @@ export function ReturnComment({ survey }: { survey: SurveySummary }): ReactEleme
     return null;
   }
   return (
-    <Notice tone="error" icon="message-alert-outline" title="From your administrator:">
+    <Notice
+      tone="error"
+      icon="message-alert-outline"
+      isAlert={false}
+      title="From your administrator:"
+    >
       {comment}
     </Notice>
   );

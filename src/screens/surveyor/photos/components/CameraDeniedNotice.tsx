@@ -12,7 +12,7 @@ export function CameraDeniedNotice(): ReactElement {
       title="Camera access is off."
       action={{ label: 'Open Settings', onPress: capture.openSystemSettings }}
     >
-      Allow it in Settings to take photos. Your work still saves without one.
+      Allow it in Settings. Your work still saves without a photo.
     </Notice>
   );
 }

@@ -59,7 +59,7 @@ export function CameraStep({
         >
           {permission === 'denied' && <CameraDeniedNotice />}
           {isStorageLow && (
-            <Notice tone="warning" title="Storage is low.">
+            <Notice isAlert tone="warning" title="Storage is low.">
               This phone has less than 200 MB free, so photos may not save. Free some space soon.
             </Notice>
           )}

@@ -40,7 +40,7 @@ export function PhotoActions({ photo }: { photo: PhotoRecord }): ReactElement {
         <DeleteRecordDialog
           entity="photo"
           record={photo}
-          subject={`this ${getRecordLabel(survey, photo, referenceData)}`}
+          subject={`“${getRecordLabel(survey, photo, referenceData)}”`}
           onDeleted={() => showMessage('Photo deleted')}
           onClose={closeDialog}
         />

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useZodForm } from '@/components/forms/useZodForm';
@@ -31,7 +31,6 @@ export function PhotoCapture({ target, onClose }: PhotoCaptureProps): ReactEleme
   const form = useZodForm(captionFormSchema, { caption: '' });
   const requestClose = capturedImage ? () => setIsConfirmingDiscard(true) : onClose;
 
-  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => capture.acquireWakeLock(), [capture]);
 
   return (

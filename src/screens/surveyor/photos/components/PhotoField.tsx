@@ -14,12 +14,15 @@ import { useCameraPermission } from '../hooks/useCameraPermission';
 
 interface PhotoFieldProps extends PhotoTarget, Pick<FieldProps, 'isLabelHidden' | 'error'> {
   parentId: string;
+  /** Set when the screen shows CameraDeniedNotice itself. */
+  isDeniedNoticeHidden?: boolean;
 }
 
 /** One record's photos, with the tile that adds another. */
 export const PhotoField = memo(function PhotoField({
   isLabelHidden,
   error,
+  isDeniedNoticeHidden = false,
   ...target
 }: PhotoFieldProps) {
   const { survey, isReadOnly } = useLoadedSurvey();
@@ -43,7 +46,9 @@ export const PhotoField = memo(function PhotoField({
         </PhotoStrip>
       </Field>
       <DevicePhotoViewer photos={photos} openPhotoId={openPhotoId} onChange={setOpenPhotoId} />
-      {status === 'denied' && !isReadOnly && !isCapturing && <CameraDeniedNotice />}
+      {status === 'denied' && !isReadOnly && !isCapturing && !isDeniedNoticeHidden && (
+        <CameraDeniedNotice />
+      )}
       {isCapturing && <PhotoCapture target={target} onClose={() => setIsCapturing(false)} />}
     </>
   );

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, ListBody } from '@/components/layout/ScreenBody';
 import { Stack } from '@/components/ui/Stack';
@@ -17,10 +18,12 @@ import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 export function PhotoGrid({ emptyView }: { emptyView: ReactElement }): ReactElement {
   const { survey, referenceData } = useLoadedSurvey();
   const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const columnCount = useBreakpoints().isPhone ? 2 : 4;
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const photos = [...survey.photos].reverse();
-  const rowWidth = Math.min(width, Number(contentColumn.maxWidth)) - 2 * space.lg;
+  const safeWidth = width - insets.left - insets.right;
+  const rowWidth = Math.min(safeWidth, Number(contentColumn.maxWidth)) - 2 * space.lg;
   const size = (rowWidth - (columnCount - 1) * space.md) / columnCount;
 
   return (

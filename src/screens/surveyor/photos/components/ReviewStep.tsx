@@ -4,9 +4,10 @@ import { type UseFormReturn, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '@/components/forms/FormFields';
+import { KeyboardScrollView } from '@/components/layout/KeyboardScrollView';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Stack';
+import { EqualColumns } from '@/components/ui/EqualColumns';
 import { addPhoto } from '@/services/photos/addPhoto';
 import { space } from '@/theme/tokens';
 
@@ -49,7 +50,7 @@ export function ReviewStep({
   );
 
   return (
-    <>
+    <KeyboardScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <Image
         source={capturedImage.image.uri}
         contentFit="contain"
@@ -66,30 +67,28 @@ export function ReviewStep({
           returnKeyType="done"
         />
         {save.isError && <SaveFailureNotice />}
-        <Row wrap>
+        <EqualColumns>
           <Button
             label="Retake"
             variant="outlined"
             icon="camera-retake-outline"
             disabled={save.isPending}
             onPress={onRetake}
-            style={styles.button}
           />
           <Button
             label="Save photo"
             tone="success"
             isBusy={isSubmitting || save.isPending}
             onPress={form.handleSubmit(({ caption }) => save.mutate(caption))}
-            style={styles.button}
           />
-        </Row>
+        </EqualColumns>
       </Card>
-    </>
+    </KeyboardScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   image: { flex: 1 },
   panel: { margin: space.sm },
-  button: { flexGrow: 1 },
 });

@@ -12,7 +12,7 @@ const END_PADDING_RATIO = 0.25;
 
 export const RevealRowContext = createContext<((row: View | null) => void) | null>(null);
 
-/** Scrolls each AccordionRow that opens to one position, so its tiles stay under the thumb. */
+/** Scrolls each AccordionRow that opens to one position, so its tiles are always at the same offset. */
 export function AccordionList<Item>(listProps: FlatListProps<Item>): ReactElement {
   const { height } = useWindowDimensions();
   const listRef = useRef<FlatList<Item>>(null);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/ui/ListRow';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { palette, space } from '@/theme/tokens';
 
@@ -21,6 +22,11 @@ interface AccordionRowProps {
   children: ReactNode;
 }
 
+/** Inserts no-break spaces, so that "1 repair" wraps as one word. */
+function bindNumbersToUnits(text: string): string {
+  return text.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
+}
+
 export function AccordionRow({
   title,
   summary,
@@ -32,6 +38,8 @@ export function AccordionRow({
 }: AccordionRowProps): ReactElement {
   const revealRow = useRequiredContext(RevealRowContext, 'RevealRowContext');
   const rowRef = useRef<View>(null);
+  // Screen reader focus stays in the footer when Next element opens a row.
+  useAnnouncement(isOpen && title);
 
   useEffect(() => {
     if (!isOpen) {
@@ -45,7 +53,9 @@ export function AccordionRow({
     <View ref={rowRef} collapsable={false}>
       <ListRow
         title={title}
-        subtitle={warning && !isOpen ? <Text tone="error">{warning}</Text> : summary}
+        subtitle={
+          warning && !isOpen ? <Text tone="error">{warning}</Text> : bindNumbersToUnits(summary)
+        }
         trailing={badge}
         isExpanded={isOpen}
         onPress={onToggle}

@@ -1,5 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
@@ -14,8 +13,11 @@ import type { DeviceStorage } from '@/services/surveyor/deviceStorage';
 
 import { DeleteRecordButton } from './DeleteRecordButton';
 import { SaveFailureNotice } from './SaveFailureNotice';
+import { CameraDeniedNotice } from '../../photos/components/CameraDeniedNotice';
 import { PhotoField } from '../../photos/components/PhotoField';
+import { useCameraPermission } from '../../photos/hooks/useCameraPermission';
 import type { EditedRecord } from '../hooks/useEditedRecord';
+import { useEditorExit } from '../hooks/useEditorExit';
 import { useLoadedSurvey } from '../hooks/useLoadedSurvey';
 import { useRecordMutation } from '../hooks/useRecordMutation';
 
@@ -41,11 +43,11 @@ interface RecordEditorProps<Input extends FieldValues, Output> extends EditedRec
   step?: ReactNode;
   /** When set, Back calls it and stays on the screen. */
   onStepBack?: () => void;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
-/** The screen around a form that has a Save button: photos, delete, and the question on Back. */
+/** The screen around a form that has a Save button: photos, delete, and the confirmation on Back. */
 export function RecordEditor<Input extends FieldValues, Output>({
   reference,
   record,
@@ -61,48 +63,45 @@ export function RecordEditor<Input extends FieldValues, Output>({
   children,
 }: RecordEditorProps<Input, Output>): ReactElement {
   const { survey, isReadOnly } = useLoadedSurvey();
-  const navigation = useNavigation();
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const bodyRef = scrollRef ?? defaultScrollRef;
   const { showMessage, showError } = useSnackbar();
+  const isCameraDenied = useCameraPermission().status === 'denied';
   const { isDirty } = useFormState({ control: form.control });
-  const [phase, setPhase] = useState<'editing' | 'confirming_discard' | 'closing'>('editing');
   const { label, photoParentType } = EDITOR_KINDS[reference.entity];
   const noun = label.toLowerCase();
   // Photos are stored as they are taken, so discarding a new record has to delete them.
   const draftPhotos = record ? [] : filterByParent(survey.photos, reference.id);
   const hasChanges = isDirty || hasOtherChanges || draftPhotos.length > 0;
 
-  function closeWithMessage(message: string): void {
-    showMessage(message);
-    setPhase('closing');
-  }
-
-  const save = useRecordMutation(onSave, { onSuccess: () => closeWithMessage(`${label} saved`) });
+  const save = useRecordMutation(onSave);
   const photoDeletion = useRecordMutation(
     (storage, id: string) => deleteRecord(storage, { entity: 'photo', surveyId: survey.id, id }),
     { onError: showError },
   );
 
-  usePreventRemove(phase !== 'closing' && (hasChanges || onStepBack !== undefined), () => {
-    // A save in progress closes the screen itself, and must keep its photos.
-    if (save.isPending) {
-      return;
-    }
-    if (onStepBack) {
-      onStepBack();
-    } else {
-      setPhase('confirming_discard');
-    }
+  const { isConfirmingDiscard, resumeEditing, closeEditor } = useEditorExit({
+    hasChanges,
+    isSaving: save.isPending,
+    onStepBack,
   });
 
-  useEffect(() => {
-    if (phase === 'closing') {
-      navigation.goBack();
-    }
-  }, [navigation, phase]);
+  function closeWithMessage(message: string): void {
+    showMessage(message);
+    closeEditor();
+  }
+
+  function submitForm(): Promise<void> {
+    return form.handleSubmit(
+      (values) => save.mutate(values, { onSuccess: () => closeWithMessage(`${label} saved`) }),
+      // react-hook-form reveals only a text field with an error. The required choices are at the top.
+      () => bodyRef.current?.scrollTo({ y: 0 }),
+    )();
+  }
 
   function discardChanges(): void {
     draftPhotos.forEach(({ id }) => photoDeletion.mutate(id));
-    setPhase('closing');
+    closeEditor();
   }
 
   const footer = (
@@ -114,7 +113,7 @@ export function RecordEditor<Input extends FieldValues, Output>({
         tone="success"
         isBusy={save.isPending || save.isSuccess}
         disabled={isReadOnly}
-        onPress={form.handleSubmit((values) => save.mutate(values))}
+        onPress={submitForm}
       />
     </>
   );
@@ -122,9 +121,15 @@ export function RecordEditor<Input extends FieldValues, Output>({
   return (
     <SurveyFrame survey={survey} title={title} trailing={null} footer={!step && footer}>
       {step || (
-        <ScrollBody ref={scrollRef}>
+        <ScrollBody ref={bodyRef}>
+          {isCameraDenied && !isReadOnly && <CameraDeniedNotice />}
           {children}
-          <PhotoField parentType={photoParentType} parentId={reference.id} subject={label} />
+          <PhotoField
+            isDeniedNoticeHidden
+            parentType={photoParentType}
+            parentId={reference.id}
+            subject={label}
+          />
           {record && subject && (
             <DeleteRecordButton
               label={`Delete ${noun}`}
@@ -136,13 +141,13 @@ export function RecordEditor<Input extends FieldValues, Output>({
           )}
         </ScrollBody>
       )}
-      {phase === 'confirming_discard' && (
+      {isConfirmingDiscard && (
         <DiscardChangesDialog
           {...(draftPhotos.length > 0 && {
             message: `This ${noun} has not been saved. Its photos will be deleted.`,
           })}
           onConfirm={discardChanges}
-          onClose={() => setPhase('editing')}
+          onClose={resumeEditing}
         />
       )}
     </SurveyFrame>

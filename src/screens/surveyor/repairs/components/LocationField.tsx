@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SuggestionChips } from '@/components/forms/SuggestionChips';
 import { TextField } from '@/components/forms/TextField';
 import { Stack } from '@/components/ui/Stack';
 import { suggestRepairLocations } from '@/domain/locationSuggestions';
+import { space } from '@/theme/tokens';
 
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 import type { RepairFormControl } from '../repairFormControl';
@@ -38,6 +39,8 @@ export function LocationField({ control, disabled }: LocationFieldProps): ReactE
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.suggestions}
         >
           <SuggestionChips suggestions={suggestions} onSelect={onChange} />
         </ScrollView>
@@ -45,3 +48,9 @@ export function LocationField({ control, disabled }: LocationFieldProps): ReactE
     </Stack>
   );
 }
+
+// A ScrollView clips the chips' hitSlop unless its content includes that area.
+const styles = StyleSheet.create({
+  scrollView: { marginVertical: -space.sm },
+  suggestions: { paddingVertical: space.sm },
+});

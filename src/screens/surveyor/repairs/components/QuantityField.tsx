@@ -27,7 +27,7 @@ export function QuantityField({ control, unit, disabled }: QuantityFieldProps): 
   const higherQuantity = stepQuantity(value, 1);
 
   return (
-    <Field label="Quantity">
+    <Field label="Quantity" error={fieldState.error?.message}>
       <Row align="flex-start">
         <IconButton
           icon="minus"
@@ -44,7 +44,7 @@ export function QuantityField({ control, unit, disabled }: QuantityFieldProps): 
           selectTextOnFocus
           suffix={formatUnit(unit)}
           value={value}
-          error={fieldState.error?.message}
+          isInvalid={fieldState.invalid}
           disabled={disabled}
           onChangeText={onChange}
           onBlur={onBlur}

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { describeReceivedBytes } from '@/components/sync/downloadText';
+import { LiveText } from '@/components/ui/LiveText';
 import { EmptyView } from '@/components/ui/StateViews';
-import { Text } from '@/components/ui/Text';
 import { useSurveyorServices, useSyncActivity } from '@/hooks/surveyor/useSurveyorServices';
 import { tones } from '@/theme/tokens';
 
 export function RateDownloadView(): ReactElement {
   const { syncEngine } = useSurveyorServices();
   const phase = useSyncActivity((activity) => activity.phase);
+  const byteCount = useSyncActivity((activity) => activity.rateDownloadByteCount);
   const failureMessage = useSyncActivity((activity) => activity.failureMessage);
 
   if (phase === 'downloading_rates') {
@@ -16,7 +18,7 @@ export function RateDownloadView(): ReactElement {
       <EmptyView
         icon="cloud-download-outline"
         title="Downloading the schedule of rates"
-        message="Search opens when it finishes, and then works with no signal."
+        message={`${describeReceivedBytes(byteCount)} Search opens when it finishes, and then works with no signal.`}
       >
         <ActivityIndicator aria-label="Downloading" color={tones.primary.main} />
       </EmptyView>
@@ -34,9 +36,9 @@ export function RateDownloadView(): ReactElement {
       }}
     >
       {failureMessage !== null && (
-        <Text role="alert" tone="error" align="center">
+        <LiveText role="alert" tone="error" align="center">
           {failureMessage}
-        </Text>
+        </LiveText>
       )}
     </EmptyView>
   );

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { RateItemSummary } from '@/api';
 import { SearchField } from '@/components/forms/SearchField';
 import { contentColumn } from '@/components/layout/ScreenBody';
+import { LiveText } from '@/components/ui/LiveText';
 import { QueryView } from '@/components/ui/QueryView';
 import { EmptyView, NoMatchView } from '@/components/ui/StateViews';
-import { Text } from '@/components/ui/Text';
 import type { RateSearchResult, StoredRateSet } from '@/core/database/rateTables';
 import { formatCount } from '@/domain/formatting';
 import { useRateSearch } from '@/hooks/surveyor/deviceQueries';
@@ -63,9 +63,9 @@ export function RateSearch({
             emptyView={emptyView}
             header={
               result.items.length > 0 ? (
-                <Text tone="neutral" aria-live="polite" style={styles.resultCount}>
+                <LiveText tone="neutral" style={styles.resultCount}>
                   {isBlank ? 'Recently used' : describeMatches(result, rateSet.name)}
-                </Text>
+                </LiveText>
               ) : undefined
             }
             renderRow={(item) => <RateItemRow item={item} query={query} onSelect={onSelect} />}

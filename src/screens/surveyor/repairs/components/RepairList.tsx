@@ -38,9 +38,7 @@ export function RepairList(): ReactElement {
           <EmptyView
             icon="wrench-outline"
             title="No repairs recorded"
-            message={
-              isReadOnly ? undefined : 'Add a repair to price it from the schedule of rates.'
-            }
+            message={isReadOnly ? undefined : 'Price each one from the schedule of rates.'}
           />
         }
       />

@@ -34,6 +34,7 @@ export function FailedItemRow({ item }: { item: PendingItem }): ReactElement {
               <Link
                 role="button"
                 label="Discard"
+                tone="error"
                 accessibilityLabel={`Discard ${item.label}`}
                 onPress={() => setIsConfirming(true)}
               />

@@ -9,7 +9,7 @@ import { CardSegment } from '@/components/ui/CardSegment';
 import { GroupHeader } from '@/components/ui/GroupHeader';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Stack } from '@/components/ui/Stack';
 import { EmptyView } from '@/components/ui/StateViews';
 import { splitAddress } from '@/domain/formatting';
 import { useLocalSurveys, usePendingItems } from '@/hooks/surveyor/deviceQueries';
@@ -32,18 +32,10 @@ export function SyncQueue(): ReactElement {
   function renderFailureActions(surveyId: string): ReactElement {
     const survey = surveys.find(({ id }) => id === surveyId);
     return (
-      <Row align="stretch" style={styles.actions}>
-        {survey && !survey.isVisible && (
-          <DiscardSurveyButton survey={survey} style={styles.button} />
-        )}
-        <Button
-          label="Retry"
-          icon="refresh"
-          isBusy={sync.isSyncing}
-          onPress={sync.startSync}
-          style={styles.button}
-        />
-      </Row>
+      <Stack gap="sm" style={styles.actions}>
+        <Button label="Retry" icon="refresh" isBusy={sync.isSyncing} onPress={sync.startSync} />
+        {survey && !survey.isVisible && <DiscardSurveyButton survey={survey} />}
+      </Stack>
     );
   }
 
@@ -119,5 +111,4 @@ const styles = StyleSheet.create({
   section: { paddingTop: space.lg },
   firstOfSurvey: { paddingTop: space.md },
   actions: { padding: space.lg },
-  button: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { LiveText } from '@/components/ui/LiveText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -42,9 +43,7 @@ export function SyncSummaryCard({
       <Row gap="md">
         <Icon name={icon} size={32} color={tones[tone].main} />
         <Stack flex={1} gap="none">
-          <Text variant="heading" aria-live="polite">
-            {title}
-          </Text>
+          <LiveText variant="heading">{title}</LiveText>
           <Text tone="neutral">{formatLastSynced(lastSyncedAt, currentTime)}</Text>
         </Stack>
       </Row>

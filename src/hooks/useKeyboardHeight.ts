@@ -1,0 +1,19 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+function subscribeToKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+function getKeyboardHeight(): number {
+  // react-native-web has no Keyboard.metrics, and its isVisible is always false.
+  return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
+
+export function useKeyboardHeight(): number {
+  return useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);
+}
