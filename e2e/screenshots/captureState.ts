@@ -32,6 +32,7 @@ export async function captureState(
     await page.screenshot({
       path: `screenshots/${area}/${name}-${viewport.width}.png`,
       animations: 'disabled',
+      style: '[aria-label="Dev toolbar"] { display: none !important }',
     });
   }
   await page.setViewportSize(initialViewport);

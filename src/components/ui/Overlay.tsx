@@ -1,11 +1,19 @@
-import { createContext, type ReactElement, type ReactNode, use, useLayoutEffect } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { palette } from '@/theme/tokens';
 
-const IsNestedContext = createContext(false);
+/** Tells the enclosing Overlay, if there is one, whether another Overlay covers it. */
+const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 interface OverlayProps {
   /** The accessible name. */
@@ -25,7 +33,14 @@ export function Overlay({
   isBackdropVisible = true,
   children,
 }: OverlayProps): ReactElement {
-  const isNested = use(IsNestedContext);
+  const setParentCovered = use(SetCoveredContext);
+  const [isCovered, setIsCovered] = useState(false);
+  const isNested = setParentCovered !== null;
+
+  useLayoutEffect(() => {
+    setParentCovered?.(true);
+    return () => setParentCovered?.(false);
+  }, [setParentCovered]);
 
   // A KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   useLayoutEffect(() => {
@@ -42,7 +57,7 @@ export function Overlay({
         onResponderRelease={onBackdropPress}
       />
       <View collapsable={false} onAccessibilityEscape={onClose} style={styles.content}>
-        <IsNestedContext value>{children}</IsNestedContext>
+        <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
       </View>
     </SafeAreaProvider>
   );
@@ -57,6 +72,8 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // react-native-web removes a covered Modal's dialog role, but leaves its content exposed.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       // iOS cannot present a modal while another one is animating out.
       animationType={Platform.OS === 'android' ? 'fade' : 'none'}
       supportedOrientations={['portrait', 'landscape']}
