@@ -1,7 +1,7 @@
 import type { SurveyDetail } from '@/api';
 import { RECORD_KINDS, type SurveyRecord } from '@/domain/surveyRecords';
 
-function normaliseField([name, value]: [string, unknown]): [string, unknown] {
+function normalizeField([name, value]: [string, unknown]): [string, unknown] {
   // The server writes microseconds, and the device milliseconds.
   return [name, name.endsWith('At') ? new Date(String(value)).toISOString() : value];
 }
@@ -13,6 +13,6 @@ export function listComparableRecords(survey: SurveyDetail): SurveyRecord[] {
     .sort((first, second) => first.id.localeCompare(second.id))
     .map((record) => {
       const fields = Object.entries(record).filter(([name]) => name !== 'localUri');
-      return Object.fromEntries(fields.map(normaliseField)) as SurveyRecord;
+      return Object.fromEntries(fields.map(normalizeField)) as SurveyRecord;
     });
 }

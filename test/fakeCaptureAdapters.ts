@@ -8,7 +8,7 @@ import type {
   ViewfinderProps,
 } from '@/core/device/captureAdapters';
 
-import { createFakeStorageAdapters } from './testDevice';
+import { createFakeStorageAdapters } from './fakeStorageAdapters';
 import type { TestNetwork } from './testNetwork';
 
 /** Every permission is granted. A test overrides a result with the jest.fn methods. */

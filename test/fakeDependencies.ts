@@ -33,8 +33,8 @@ export function createFakeDependencies(adapter: AxiosAdapter) {
     sessionStorage: {
       transport: 'token' as 'token' | 'cookie',
       readSession: jest.fn(async () => storedSession),
-      writeSession: jest.fn(async (serialisedSession: string) => {
-        storedSession = serialisedSession;
+      writeSession: jest.fn(async (serializedSession: string) => {
+        storedSession = serializedSession;
       }),
       deleteSession: jest.fn(async () => {
         storedSession = null;

@@ -6,8 +6,9 @@ import type { SurveyDetail } from '@/api';
 import type { SurveyorStackParams } from '@/screens/routes';
 import { getLocalSurvey } from '@/services/survey-records/surveyQueries';
 
+import { pressButton } from './pressButton';
 import { renderSurveyorApp, type SurveyorDevice } from './renderSurveyorApp';
-import { createDeviceWithSurvey, pressButton } from './surveyorActions';
+import { createDeviceWithSurvey } from './surveyorActions';
 
 interface CaptureScreenOptions {
   survey?: Partial<SurveyDetail>;

@@ -3,11 +3,8 @@ import { RefreshControl } from 'react-native';
 
 import type { SurveyDetail } from '@/api';
 
+import { pressButton } from './pressButton';
 import { createSurveyorDevice, renderSurveyorApp, type SurveyorDevice } from './renderSurveyorApp';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function pressTab(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('tab', { name }));

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Database as SqlJsDatabase } from 'sql.js';
-
 import type { SqlConnection } from '@/core/database/sqlConnection';
 import type { CaptureAdapters } from '@/core/device/captureAdapters';
 import { buildAuthHeaders, createApiClient } from '@/core/transport/apiClient';
@@ -14,28 +12,12 @@ import { listPendingItems } from '@/services/sync/pendingItems';
 import type { SyncTrigger } from '@/services/sync/syncEngine';
 
 import { RECORD_FIELDS } from './builders';
-import { FakePhotoFileStore } from './fakePhotoFileStore';
-import { createSqlJsConnection, createSqlJsDatabase } from './sqlJsConnection';
+import { createFakeStorageAdapters } from './fakeStorageAdapters';
 import { type RequestHandler, TestNetwork } from './testNetwork';
 
 export interface TestAccount {
   user: { id: string };
   token: string;
-}
-
-/** The capture adapters that store data. Each user's data outlives the services that open it. */
-export function createFakeStorageAdapters(network: TestNetwork) {
-  const databases: Record<string, SqlJsDatabase> = {};
-  const photoStores: Record<string, FakePhotoFileStore> = {};
-  return {
-    openDatabase: async (userId: string) =>
-      createSqlJsConnection((databases[userId] ??= await createSqlJsDatabase())),
-    createPhotoFileStore: (userId: string) =>
-      (photoStores[userId] ??= new FakePhotoFileStore(network)),
-    generateId: (): string => randomUUID(),
-    acquireWakeLock: () => () => {},
-    freeDatabases: () => Object.values(databases).forEach((database) => database.close()),
-  };
 }
 
 /** The real services and SQLite, without screens. */

@@ -1,19 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
-import type { Locator } from '@playwright/test';
-
+import { downloadFile } from '../support/downloads';
 import { expect, test } from '../support/fixtures';
-
-async function downloadFile(button: Locator) {
-  const [download] = await Promise.all([
-    button.page().waitForEvent('download', { timeout: 60_000 }),
-    button.click(),
-  ]);
-  return {
-    name: download.suggestedFilename(),
-    text: await readFile(await download.path(), 'utf8'),
-  };
-}
 
 test('a survey report downloads as a PDF', async ({ organisation, surveyorApi, adminPage }) => {
   const property = await organisation.createProperty({ reference: 'P-1' });

@@ -16,7 +16,7 @@ test.beforeEach(async ({ organisation, surveyorApi }) => {
   }
 });
 
-test('a grade on the Dashboard chart opens its homes', async ({ adminPage }) => {
+test('a grade on the Dashboard chart opens its properties', async ({ adminPage }) => {
   await adminPage.goto('/dashboard');
 
   await adminPage.getByRole('link', { name: 'Kitchen, 4 Very poor: 1 home' }).click();

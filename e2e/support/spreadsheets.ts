@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 export async function chooseCsvFile(page: Page, lines: string[]) {
@@ -9,12 +7,4 @@ export async function chooseCsvFile(page: Page, lines: string[]) {
   ]);
   const buffer = Buffer.from(lines.join('\r\n'));
   await fileChooser.setFiles({ name: 'Upload.csv', mimeType: 'text/csv', buffer });
-}
-
-export async function downloadText(page: Page, buttonName: string) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: buttonName }).click(),
-  ]);
-  return readFile(await download.path(), 'utf8');
 }

@@ -1,4 +1,3 @@
-import { buildJpegBytes } from '@test/fakePhotoFileStore';
 import { randomUUID } from 'node:crypto';
 
 import {
@@ -11,6 +10,7 @@ import {
 import type { Client } from '@/api/client';
 import type { RecordEntity, SurveyRecord } from '@/domain/surveyRecords';
 import { buildRecord } from '@test/builders';
+import { buildJpegBytes } from '@test/fakePhotoFileStore';
 import type { TestOrganisation } from '@test/real-server/testOrganisation';
 
 /** Arranges a surveyor's work by pushing the ops that a device would. */

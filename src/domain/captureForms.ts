@@ -28,7 +28,7 @@ function createIntegerSchema(limits: z.ZodNumber, noun: string): z.ZodType<numbe
 }
 
 /** "03,5" → "3.5", ".5" → "0.5", "3." → "3". Some number pads have a comma and no point. */
-function normaliseDecimal(text: string): string {
+function normalizeDecimal(text: string): string {
   return text
     .trim()
     .replace(',', '.')
@@ -39,7 +39,7 @@ function normaliseDecimal(text: string): string {
 
 export const quantitySchema = z
   .string()
-  .transform(normaliseDecimal)
+  .transform(normalizeDecimal)
   .refine(
     (quantity) => zRepairLinePayload.shape.quantity.safeParse(quantity).success,
     'Enter a quantity from 0.01 to 10,000, with up to 2 decimal places.',
@@ -47,7 +47,7 @@ export const quantitySchema = z
 
 const areaSchema = z
   .string()
-  .transform((text) => normaliseDecimal(text) || null)
+  .transform((text) => normalizeDecimal(text) || null)
   .refine(
     (area) => roomFields.areaM2.safeParse(area).success,
     'Enter an area below 10,000, with up to 2 decimal places.',

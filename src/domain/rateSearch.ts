@@ -16,7 +16,7 @@ function splitWords(text: string): string[] {
 }
 
 /** A code without letter case, punctuation or leading zeros. */
-export function normaliseRateCode(code: string): string {
+export function normalizeRateCode(code: string): string {
   return splitWords(code)
     .join('')
     .replace(/^0+(?=.)/, '');
@@ -24,7 +24,7 @@ export function normaliseRateCode(code: string): string {
 
 /** Every word in the result follows a space. */
 export function buildRateSearchText({ code, description }: RateItemSummary): string {
-  return ['', normaliseRateCode(code), ...splitWords(`${code} ${description}`)].join(' ');
+  return ['', normalizeRateCode(code), ...splitWords(`${code} ${description}`)].join(' ');
 }
 
 function listSynonyms(word: string): string[] {

@@ -1,9 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/pressButton';
 import { renderSignedIn } from '@test/renderSignedIn';
 import { buildSession } from '@test/sessions';
-import { createDeviceWithSurvey, pressButton } from '@test/surveyorActions';
+import { createDeviceWithSurvey } from '@test/surveyorActions';
 
 import { SurveyorNavigator } from './SurveyorNavigator';
 

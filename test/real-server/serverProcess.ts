@@ -1,9 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
-import { setTimeout as delay } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 50;
+import { waitUntil } from '../waitUntil';
 
 export interface ServerProcess {
   url: string;
@@ -11,23 +10,7 @@ export interface ServerProcess {
   stop(): Promise<void>;
 }
 
-/** Returns the first truthy result of `readValue`. */
-export async function waitUntil<Value>(
-  readValue: () => Promise<Value | false | undefined>,
-  timeoutMs = 60_000,
-): Promise<Value> {
-  const deadline = Date.now() + timeoutMs;
-  while (Date.now() < deadline) {
-    const value = await readValue();
-    if (value) {
-      return value;
-    }
-    await delay(POLL_INTERVAL_MS);
-  }
-  throw new Error(`readValue was not truthy within timeoutMs ${timeoutMs}`);
-}
-
-export async function findFreePort(): Promise<number> {
+async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;

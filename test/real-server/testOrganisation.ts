@@ -4,7 +4,7 @@ import * as api from '@/api';
 import type { Client } from '@/api/client';
 import { createApiClient } from '@/core/transport/apiClient';
 
-import { waitUntil } from './serverProcess';
+import { listMail, signInByEmail } from './devInbox';
 
 export interface TestSession {
   token: string;
@@ -33,27 +33,12 @@ export class TestOrganisation {
     return createApiClient({ apiUrl: this.serverUrl, token });
   }
 
-  /** Newest first. */
-  async listMail(
-    recipient: string,
-  ): Promise<{ subject: string; body: string; code: string | null }[]> {
-    const response = await fetch(
-      `${this.serverUrl}/dev/inbox?${new URLSearchParams({ recipient })}`,
-    );
-    return response.json();
+  listMail(recipient: string) {
+    return listMail(this.serverUrl, recipient);
   }
 
-  async signIn(email: string): Promise<TestSession> {
-    const client = this.createClient(null);
-    const readLatestCode = async () => (await this.listMail(email)).find(({ code }) => code)?.code;
-    const previousCode = await readLatestCode();
-    await api.requestCode({ client, body: { email } });
-    const code = await waitUntil(async () => {
-      const latestCode = await readLatestCode();
-      return latestCode !== previousCode && latestCode!;
-    });
-    const { data } = await api.verifyCode({ client, body: { email, code } });
-    return { token: data.token!, user: data.user };
+  signIn(email: string): Promise<TestSession> {
+    return signInByEmail(this.serverUrl, email);
   }
 
   async inviteSurveyor(displayName = 'Robin Surveyor') {

@@ -28,7 +28,7 @@ function getContent(record) {
   return { ...record, recordedAt: null, surveyorId: null, remoteKey: null };
 }
 
-function holdsWrite(records, { record }: SavedWrite) {
+function containsWrite(records, { record }: SavedWrite) {
   const stored = records.find(({ id, deleted }) => id === record.id && !deleted);
   return record.deleted ? !stored : isDeepStrictEqual(getContent(stored), getContent(record));
 }
@@ -50,7 +50,9 @@ describe.each(SEEDS)('seed %i', (seed) => {
   async function isShownAsFailed(write: SavedWrite) {
     const { device, record } = write;
     const item = (await device.listPendingItems()).find(({ id }) => id === record.id);
-    return item?.lastError && holdsWrite(await listDeviceRecords(device, record.surveyId), write);
+    return (
+      item?.lastError && containsWrite(await listDeviceRecords(device, record.surveyId), write)
+    );
   }
 
   it('loses no saved record', async () => {
@@ -65,12 +67,12 @@ describe.each(SEEDS)('seed %i', (seed) => {
         (other) =>
           other.device !== write.device &&
           other.record.updatedAt >= write.record.updatedAt &&
-          holdsWrite(serverRecords, other),
+          containsWrite(serverRecords, other),
       );
       if (
         !isReplacedOnDevice &&
         !isSuperseded &&
-        !holdsWrite(serverRecords, write) &&
+        !containsWrite(serverRecords, write) &&
         !(await isShownAsFailed(write))
       ) {
         lostRecords.push(write.record);
@@ -89,7 +91,7 @@ describe.each(SEEDS)('seed %i', (seed) => {
   it('leaves each device agreeing with the server, apart from its rejected items', async () => {
     for (const device of state.devices) {
       const rejectedIds = (await device.listPendingItems()).map(({ id }) => id);
-      const summariseSurvey = (survey) => ({
+      const summarizeSurvey = (survey) => ({
         id: survey.id,
         status: survey.status,
         version: survey.version,
@@ -100,8 +102,8 @@ describe.each(SEEDS)('seed %i', (seed) => {
         ({ surveyorId, cancelledAt }) => surveyorId === device.account.user.id && !cancelledAt,
       );
 
-      expect(deviceSurveys.filter((survey) => survey?.isVisible).map(summariseSurvey)).toEqual(
-        assignedSurveys.map(summariseSurvey),
+      expect(deviceSurveys.filter((survey) => survey?.isVisible).map(summarizeSurvey)).toEqual(
+        assignedSurveys.map(summarizeSurvey),
       );
     }
   });

@@ -1,5 +1,5 @@
 import type { RateItemSummary } from '@/api';
-import { buildRateSearchTerms, buildRateSearchText, normaliseRateCode } from '@/domain/rateSearch';
+import { buildRateSearchTerms, buildRateSearchText, normalizeRateCode } from '@/domain/rateSearch';
 
 import type { SqlConnection } from './sqlConnection';
 
@@ -27,7 +27,7 @@ export async function insertRateSet(
   { id, name }: StoredRateSet,
   items: RateItemSummary[],
 ): Promise<void> {
-  const rows = items.map((item) => [normaliseRateCode(item.code), buildRateSearchText(item), item]);
+  const rows = items.map((item) => [normalizeRateCode(item.code), buildRateSearchText(item), item]);
   await connection.runAsync('INSERT INTO rate_sets (id, name) VALUES (?, ?)', [id, name]);
   await connection.runAsync(
     `INSERT INTO rate_items
@@ -52,14 +52,14 @@ export async function selectMatchingRateItems(
   rateSetId: string,
   query: string,
 ): Promise<RateSearchResult> {
-  const code = normaliseRateCode(query);
+  const code = normalizeRateCode(query);
   const termGroups = buildRateSearchTerms(query).slice(0, MAX_QUERY_WORD_COUNT);
   const wordConditions = termGroups.map(
     (terms) => `(${terms.map(() => 'instr(search_text, ?)').join(' OR ')})`,
   );
   const rows = await connection.getAllAsync<{ item: string; matchCount: number }>(
     `WITH matches AS MATERIALIZED (
-       SELECT set_index, item_index, normalised_code = ? AS is_exact FROM rate_items
+       SELECT set_index, item_index, normalized_code = ? AS is_exact FROM rate_items
        WHERE ${IN_RATE_SET} AND (is_exact OR ${wordConditions.join(' AND ') || 'false'})
      )
      SELECT item, (SELECT count(*) FROM matches) AS matchCount
@@ -79,8 +79,8 @@ export async function selectRateItemsByCode(
 ): Promise<RateItemSummary[]> {
   const rows = await connection.getAllAsync<{ item: string }>(
     `SELECT item FROM rate_items
-     WHERE ${IN_RATE_SET} AND normalised_code IN (SELECT value FROM json_each(?))`,
-    [rateSetId, JSON.stringify(codes.map(normaliseRateCode))],
+     WHERE ${IN_RATE_SET} AND normalized_code IN (SELECT value FROM json_each(?))`,
+    [rateSetId, JSON.stringify(codes.map(normalizeRateCode))],
   );
   const items: RateItemSummary[] = rows.map((row) => JSON.parse(row.item));
   return codes.flatMap((code) => items.filter((item) => item.code === code));

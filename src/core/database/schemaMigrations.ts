@@ -62,7 +62,7 @@ export const SCHEMA_MIGRATIONS = [
   CREATE TABLE rate_items (
     set_index INTEGER NOT NULL REFERENCES rate_sets ON DELETE CASCADE,
     item_index INTEGER NOT NULL,
-    normalised_code TEXT NOT NULL,
+    normalized_code TEXT NOT NULL,
     search_text TEXT NOT NULL,
     item TEXT NOT NULL,
     PRIMARY KEY (set_index, item_index)

@@ -13,7 +13,7 @@ const SPREADSHEET_MIME_TYPES = [
 ];
 
 /**
- * The generated client serialises any form value that is not a Blob as JSON, and React Native's
+ * The generated client serializes any form value that is not a Blob as JSON, and React Native's
  * FormData reads a file only from a `uri` property. An empty Blob with a `uri` satisfies both.
  */
 function createNativeFormPart({ uri, name, mimeType }: DocumentPickerAsset): Blob {

@@ -1,10 +1,10 @@
 export type Unsubscribe = () => void;
 
-/** Holds the serialised session between launches. A failed read is not a sign-out. */
+/** Holds the serialized session between launches. A failed read is not a sign-out. */
 export interface SessionStorage {
   transport: 'token' | 'cookie';
   readSession(): Promise<string | null>;
-  writeSession(serialisedSession: string): Promise<void>;
+  writeSession(serializedSession: string): Promise<void>;
   deleteSession(): Promise<void>;
 }
 

@@ -71,14 +71,14 @@ export function createSessionStore(dependencies: AppDependencies): SessionStore 
 
   async function restoreSession(): Promise<void> {
     try {
-      const serialisedSession = await sessionStorage.readSession();
+      const serializedSession = await sessionStorage.readSession();
       if (!['restoring', 'storageUnreadable'].includes(store.getState().status)) {
         return;
       }
-      if (serialisedSession === null) {
+      if (serializedSession === null) {
         replaceState({ status: 'absent' });
       } else {
-        activateSession(zNewSession.parse(JSON.parse(serialisedSession)));
+        activateSession(zNewSession.parse(JSON.parse(serializedSession)));
       }
     } catch (error) {
       logError('restoreSession', error);

@@ -17,7 +17,7 @@ async def test_invitation_creates_user_in_callers_organisation(admin_client, adm
     assert (response.status_code, response.json()["orgId"]) == (201, str(admin.org_id))
 
 
-async def test_invitation_is_queued_for_normalised_address(admin_client, builder):
+async def test_invitation_is_queued_for_normalized_address(admin_client, builder):
     await invite_user(admin_client, email=" Sian@Example.org ")
 
     [mail] = await builder.list_rows(QueuedMail)

@@ -17,7 +17,7 @@ export function createWebSessionStorage(
   return {
     transport,
     readSession: async () => storage.getItem(SESSION_KEY),
-    writeSession: async (serialisedSession) => storage.setItem(SESSION_KEY, serialisedSession),
+    writeSession: async (serializedSession) => storage.setItem(SESSION_KEY, serializedSession),
     deleteSession: async () => storage.removeItem(SESSION_KEY),
   };
 }

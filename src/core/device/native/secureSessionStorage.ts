@@ -10,7 +10,7 @@ const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_
 export const secureSessionStorage: SessionStorage = {
   transport: 'token',
   readSession: () => SecureStore.getItemAsync(SESSION_KEY, STORE_OPTIONS),
-  writeSession: (serialisedSession) =>
-    SecureStore.setItemAsync(SESSION_KEY, serialisedSession, STORE_OPTIONS),
+  writeSession: (serializedSession) =>
+    SecureStore.setItemAsync(SESSION_KEY, serializedSession, STORE_OPTIONS),
   deleteSession: () => SecureStore.deleteItemAsync(SESSION_KEY, STORE_OPTIONS),
 };

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildProperty, buildSurvey } from '@test/builders';
-import { buildPropertyImportReport, chooseFile } from '@test/importReports';
+import { chooseFile } from '@test/chooseFile';
+import { buildPropertyImportReport } from '@test/importReportBuilders';
 import { pressButton } from '@test/pressButton';
 import { renderAdminScreen } from '@test/renderAdminScreen';
 import { ErrorReply, NETWORK_ERROR, type StubResponses } from '@test/stubApi';

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildRateImportReport, chooseFile } from '@test/importReports';
+import { chooseFile } from '@test/chooseFile';
+import { buildRateImportReport } from '@test/importReportBuilders';
 import { pressButton } from '@test/pressButton';
 import { renderAdminScreen } from '@test/renderAdminScreen';
 import { ErrorReply, NETWORK_ERROR, type StubResponses } from '@test/stubApi';

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createDeviceWithSurvey,
-  pressButton,
-  pressTab,
-  renderSurveyOverview,
-} from '@test/surveyorActions';
+import { pressButton } from '@test/pressButton';
+import { createDeviceWithSurvey, pressTab, renderSurveyOverview } from '@test/surveyorActions';
 
 describe('Complete survey', () => {
   it('blocks completion and names a severe room that has no photo', async () => {

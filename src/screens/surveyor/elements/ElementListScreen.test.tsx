@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { RECORDED_AT } from '@test/builders';
+import { pressButton } from '@test/pressButton';
 import { attachPhoto, enterText, pressTile, renderCaptureScreen } from '@test/renderCaptureScreen';
-import { pressButton, pressTab } from '@test/surveyorActions';
+import { pressTab } from '@test/surveyorActions';
 
 function renderElement(elementKey: string) {
   return renderCaptureScreen('ElementList', { arrange: () => ({ elementKey }) });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 
+import { pressButton } from '@test/pressButton';
 import {
   attachPhoto,
   enterText,
@@ -8,7 +9,6 @@ import {
   renderCaptureScreen,
   selectOption,
 } from '@test/renderCaptureScreen';
-import { pressButton } from '@test/surveyorActions';
 
 async function fillHazardExceptUrgency() {
   await selectOption('Category', 'electrical_hazards');

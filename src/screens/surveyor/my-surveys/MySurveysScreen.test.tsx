@@ -2,13 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildProperty } from '@test/builders';
+import { pressButton } from '@test/pressButton';
 import { createSurveyorDevice, renderSurveyorApp } from '@test/renderSurveyorApp';
-import {
-  createDeviceWithSurvey,
-  pressButton,
-  pressTab,
-  pullToRefresh,
-} from '@test/surveyorActions';
+import { createDeviceWithSurvey, pressTab, pullToRefresh } from '@test/surveyorActions';
 import { dropRequest, withholdResponse } from '@test/testNetwork';
 
 describe('My surveys', () => {

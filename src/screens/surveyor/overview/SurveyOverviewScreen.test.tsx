@@ -1,13 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@test/pressButton';
 import { pressTile } from '@test/renderCaptureScreen';
 import { renderSurveyorApp } from '@test/renderSurveyorApp';
-import {
-  createDeviceWithSurvey,
-  pressButton,
-  pullToRefresh,
-  renderSurveyOverview,
-} from '@test/surveyorActions';
+import { createDeviceWithSurvey, pullToRefresh, renderSurveyOverview } from '@test/surveyorActions';
 
 async function renderReturnedSurvey() {
   const { device, server, surveyId } = createDeviceWithSurvey({ status: 'completed' });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/pressButton';
 import { attachPhoto, enterText, renderCaptureScreen, takePhoto } from '@test/renderCaptureScreen';
-import { pressButton } from '@test/surveyorActions';
 
 async function renderOpenPhoto(status: 'in_progress' | 'completed' = 'in_progress') {
   const rendered = await renderCaptureScreen('PhotoList', {

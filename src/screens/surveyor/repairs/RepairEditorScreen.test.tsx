@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/pressButton';
 import { enterText, pressTile, renderCaptureScreen } from '@test/renderCaptureScreen';
-import { pressButton } from '@test/surveyorActions';
 import { dropRequest } from '@test/testNetwork';
 
 async function renderNewRepair() {

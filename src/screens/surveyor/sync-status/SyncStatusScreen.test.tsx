@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { MAX_ATTEMPT_COUNT } from '@/core/database/deliveryState';
+import { pressButton } from '@test/pressButton';
 import { renderSurveyorApp } from '@test/renderSurveyorApp';
-import { createDeviceWithSurvey, pressButton, pressTab } from '@test/surveyorActions';
+import { createDeviceWithSurvey, pressTab } from '@test/surveyorActions';
 import { TestDevice } from '@test/testDevice';
 import { dropRequest } from '@test/testNetwork';
 

@@ -17,7 +17,7 @@ from gable.spreadsheets.identifiers import build_identifier_key
 
 
 async def lock_references(session: AsyncSession, *, org_id: UUID) -> None:
-    """Serialise reference changes in `org_id`, so a duplicate check holds until commit."""
+    """Serialize reference changes in `org_id`, so a duplicate check holds until commit."""
     await acquire_advisory_lock(session, f"property_references:{org_id}")
 
 

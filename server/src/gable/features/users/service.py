@@ -70,7 +70,7 @@ async def check_active_admin_exists(session: AsyncSession, org_id: UUID) -> None
 async def update_user(
     session: AsyncSession, *, org_id: UUID, user_id: UUID, update: UserUpdate, settings: Settings
 ) -> User:
-    # The lock serialises an organisation's updates, so two administrators cannot demote each other.
+    # The lock serializes an organisation's updates, so two administrators cannot demote each other.
     await session.get_one(Organisation, org_id, with_for_update={"key_share": True})
     user = await get_user(session, org_id=org_id, user_id=user_id)
 

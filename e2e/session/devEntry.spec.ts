@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('a second surveyor tab waits for the first to release SQLite', async ({ surveyorPage }) => {
   await surveyorPage.goto('/');

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
-import { listAccessibilityViolations } from './support/accessibility';
-import { expect, test } from './support/fixtures';
+import { listAccessibilityViolations } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
 
 const MAX_TAB_COUNT = 60;
 

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('Back returns through the rail pages to a filtered list', async ({ adminPage }) => {
   const rail = adminPage.getByRole('navigation', { name: 'Main' });

@@ -1,6 +1,6 @@
-import { listAccessibilityViolations } from './support/accessibility';
-import { expect, test } from './support/fixtures';
-import { chooseCsvFile } from './support/spreadsheets';
+import { listAccessibilityViolations } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
+import { chooseCsvFile } from '../support/spreadsheets';
 
 const HEADER = 'code,description,unit,rate';
 

@@ -1,8 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { PropertyImportReport, RateImportReport } from '@/api';
-
-import type { FakeDependencies } from './fakeDependencies';
 
 const REPORT_DEFAULTS = {
   sheetNames: [],
@@ -40,13 +36,4 @@ export function buildPropertyImportReport(
     updatedCount: 0,
     ...fields,
   };
-}
-
-export async function chooseFile({ documentPicker }: FakeDependencies, byteCount = 100) {
-  documentPicker.pickSpreadsheet.mockResolvedValue({
-    name: 'Contract 2027.csv',
-    byteCount,
-    formPart: new Blob([]),
-  });
-  await userEvent.press(await screen.findByRole('button', { name: 'Choose file' }));
 }

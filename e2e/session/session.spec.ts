@@ -1,6 +1,6 @@
 import { updateUser } from '@/api';
 
-import { buildCookieSession, expect, test } from './support/fixtures';
+import { buildCookieSession, expect, test } from '../support/fixtures';
 
 test('signing out clears the cookie', async ({ adminPage, browserMonitor }) => {
   // A refetch can overlap the sign-out request.

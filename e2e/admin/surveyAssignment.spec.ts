@@ -1,5 +1,5 @@
-import { setDeviceSwitch } from './support/devToolbar';
-import { expect, test } from './support/fixtures';
+import { setDeviceSwitch } from '../support/devToolbar';
+import { expect, test } from '../support/fixtures';
 
 test('bulk assignment skips and lists a property with an open survey', async ({
   organisation,

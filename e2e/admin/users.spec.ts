@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { listAccessibilityViolations } from './support/accessibility';
-import { expect, test } from './support/fixtures';
+import { listAccessibilityViolations } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
 
 async function chooseAction(page: Page, userName: string, action: string) {
   await page.getByRole('button', { name: `Actions for ${userName}` }).click();
@@ -23,7 +23,7 @@ test('an invited user is listed and emailed', async ({ organisation, adminPage }
     .toMatchObject([{ subject: 'Your invitation to Gable' }]);
 });
 
-test('a deactivated surveyor’s open surveys go to a colleague', async ({
+test('a deactivated surveyor’s open surveys are reassigned', async ({
   organisation,
   adminPage,
 }) => {

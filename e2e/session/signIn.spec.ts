@@ -2,28 +2,26 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import type { TestOrganisation } from '@test/real-server/testOrganisation';
+import { receiveCode } from '@test/real-server/devInbox';
 
-import { listAccessibilityViolations } from './support/accessibility';
-import { expect, test } from './support/fixtures';
+import { listAccessibilityViolations } from '../support/accessibility';
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
 
-async function requestCode(page: Page, organisation: TestOrganisation, email: string) {
-  const readCode = async () => (await organisation.listMail(email)).find(({ code }) => code)?.code;
+async function requestCode(page: Page, email: string) {
   await page.getByLabel('Email').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await expect.poll(readCode).toBeDefined();
-  return (await readCode())!;
+  return receiveCode(API_URL, email, () => page.getByRole('button', { name: 'Send code' }).click());
 }
 
-async function signIn(page: Page, organisation: TestOrganisation, email: string) {
-  const code = await requestCode(page, organisation, email);
+async function signIn(page: Page, email: string) {
+  const code = await requestCode(page, email);
   await page.getByLabel('6-digit code').fill(code);
 }
 
 test('an administrator signs in and reaches the Dashboard', async ({ page, organisation }) => {
   await page.goto('/');
 
-  await signIn(page, organisation, organisation.admin.user.email);
+  await signIn(page, organisation.admin.user.email);
 
   await expect(page).toHaveURL('/dashboard');
   await expect(page).toHaveTitle('Dashboard · Gable');
@@ -34,7 +32,7 @@ test('a deep link and its query survive a reload and sign-in', async ({ page, or
   await page.waitForURL(/sign-in/);
   await page.reload();
 
-  await signIn(page, organisation, organisation.admin.user.email);
+  await signIn(page, organisation.admin.user.email);
 
   await expect(page).toHaveURL('/dashboard/surveys?status=completed&type=repairs');
 });
@@ -42,7 +40,7 @@ test('a deep link and its query survive a reload and sign-in', async ({ page, or
 test('scripts cannot read the session token', async ({ page, organisation }) => {
   await page.goto('/');
 
-  await signIn(page, organisation, organisation.admin.user.email);
+  await signIn(page, organisation.admin.user.email);
   await page.waitForURL('/dashboard');
 
   const [cookie] = await page.context().cookies();
@@ -54,13 +52,12 @@ test('scripts cannot read the session token', async ({ page, organisation }) => 
 
 test('an address with no organisation is told to ask for an invite', async ({
   page,
-  organisation,
   browserMonitor,
 }) => {
   browserMonitor.allowError(/status of 403/);
   await page.goto('/');
 
-  await signIn(page, organisation, `${randomUUID()}@example.org`);
+  await signIn(page, `${randomUUID()}@example.org`);
 
   await expect(page.getByText('Ask your administrator for an invite.')).toBeVisible();
 });
@@ -69,7 +66,7 @@ test('five wrong codes lock out the right one', async ({ page, organisation, bro
   browserMonitor.allowError(/status of (401|429)/);
   const { email } = organisation.admin.user;
   await page.goto('/');
-  const code = await requestCode(page, organisation, email);
+  const code = await requestCode(page, email);
   const wrongCode = code === '000000' ? '111111' : '000000';
   for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
     await page.request.post('/auth/verify', { data: { email, code: wrongCode } });
@@ -89,7 +86,7 @@ test('the email step has no serious accessibility violation', async ({ page }) =
 
 test('the code step has no serious accessibility violation', async ({ page, organisation }) => {
   await page.goto('/');
-  await requestCode(page, organisation, organisation.admin.user.email);
+  await requestCode(page, organisation.admin.user.email);
   await page.getByLabel('6-digit code').fill('482');
 
   expect(await listAccessibilityViolations(page)).toEqual([]);

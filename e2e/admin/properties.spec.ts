@@ -1,11 +1,12 @@
-import { expect, test } from './support/fixtures';
-import { chooseCsvFile, downloadText } from './support/spreadsheets';
+import { downloadFile } from '../support/downloads';
+import { expect, test } from '../support/fixtures';
+import { chooseCsvFile } from '../support/spreadsheets';
 
 test('a completed template imports', async ({ adminPage }) => {
   await adminPage.goto('/dashboard/properties/import');
-  const template = await downloadText(adminPage, 'Download template');
+  const template = await downloadFile(adminPage.getByRole('button', { name: 'Download template' }));
 
-  await chooseCsvFile(adminPage, [template, '00104,2 Tŷ Gwyn,Cardiff,cf101aa,Bedsit,1964,0,']);
+  await chooseCsvFile(adminPage, [template.text, '00104,2 Tŷ Gwyn,Cardiff,cf101aa,Bedsit,1964,0,']);
   await adminPage.getByRole('button', { name: 'Import 1 property' }).click();
   await adminPage.getByRole('button', { name: 'View properties' }).click();
 
@@ -20,7 +21,11 @@ test('the error report lists an existing reference', async ({ adminPage, organis
 
   await chooseCsvFile(adminPage, ['UPRN,Address', `${reference},9 Kiln Lane`]);
 
-  expect(await downloadText(adminPage, 'Download error report')).toContain(
+  const report = await downloadFile(
+    adminPage.getByRole('button', { name: 'Download error report' }),
+  );
+
+  expect(report.text).toContain(
     `"2","${reference}","Not imported","${address} already has this reference."`,
   );
 });

@@ -1,0 +1,11 @@
+import type { FakeDependencies } from './fakeDependencies';
+import { pressButton } from './pressButton';
+
+export async function chooseFile({ documentPicker }: FakeDependencies, byteCount = 100) {
+  documentPicker.pickSpreadsheet.mockResolvedValue({
+    name: 'Contract 2027.csv',
+    byteCount,
+    formPart: new Blob([]),
+  });
+  await pressButton('Choose file');
+}
