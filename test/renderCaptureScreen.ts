@@ -24,8 +24,6 @@ export async function renderCaptureScreen(
   const { device, server, surveyId } = createDeviceWithSurvey(survey);
   const params = { surveyId, ...arrange?.({ ...device, surveyId }) };
   const connection = await device.capture.openDatabase(server.user.id);
-  // Otherwise the autosave delay could end in the middle of a test on a slow machine.
-  jest.useFakeTimers();
   const { navigation } = await renderSurveyorApp(device);
   device.setOnline(false);
   act(() => navigation.dispatch(CommonActions.navigate(routeName, params)));

@@ -38,6 +38,8 @@ export async function renderSurveyorApp({
   dependencies,
   capture,
 }: SurveyorDevice) {
+  // Autosave, list and animation timers then fire only inside waitFor, whatever the machine's speed.
+  jest.useFakeTimers();
   const navigation = createNavigationContainerRef<SurveyorStackParams>();
   const sessionStore = await renderSignedIn(
     <NavigationContainer ref={navigation}>
