@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { LiveText } from '@/components/ui/LiveText';
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { type CompletionIssue, describeCompletionIssue } from '@/domain/completion';
 import { formatCount } from '@/domain/formatting';
 import { DAMP_SEVERITY_LABELS } from '@/domain/labels';
@@ -38,10 +38,9 @@ export function BlockingIssues({
     <Card isFlush>
       <Row role="alert" gap="md" style={styles.header}>
         <Icon name="alert-circle" color={tones.error.main} />
-        <Text
-          variant="label"
-          tone="error"
-        >{`${formatCount(issues.length, 'thing')} to fix first`}</Text>
+        <LiveText variant="label" tone="error" style={styles.title}>
+          {`${formatCount(issues.length, 'thing')} to fix first`}
+        </LiveText>
       </Row>
       {issues.map((issue, index) => (
         <ListRow
@@ -77,4 +76,5 @@ export function FixIssueButton({
 
 const styles = StyleSheet.create({
   header: { padding: space.lg, backgroundColor: tones.error.tint },
+  title: { flex: 1 },
 });

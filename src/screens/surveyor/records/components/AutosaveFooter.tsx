@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Stack';
+import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { joinDetails } from '@/domain/formatting';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { type Tone, tones } from '@/theme/tokens';
 
 import type { Autosave, AutosaveStatus } from '../autosave';
@@ -31,18 +33,21 @@ export function AutosaveFooter<Values>({
 }: AutosaveFooterProps<Values>): ReactElement {
   const status = useStore(autosave.store, (state) => state.status);
   const { label, icon, tone } = STATUS_APPEARANCE[status];
+  const Container = useBreakpoints().hasLargeText ? Stack : Row;
   return (
     <>
       {status === 'failed' && <SaveFailureNotice onRetry={autosave.flushDrafts} />}
-      <Row wrap justify="space-between">
-        <Row gap="xs">
+      <Container justify="space-between" gap="sm">
+        <Row gap="xs" style={styles.status}>
           <Icon name={icon} size={20} color={tones[tone].main} />
-          <Text variant="bodyLarge" tone="neutral">
+          <Text variant="bodyLarge" tone="neutral" style={styles.status}>
             {joinDetails(label, progress)}
           </Text>
         </Row>
         {children}
-      </Row>
+      </Container>
     </>
   );
 }
+
+const styles = StyleSheet.create({ status: { flexShrink: 1 } });

@@ -9,7 +9,7 @@ export function SaveFailureNotice({ onRetry }: { onRetry?: () => void }): ReactE
       title="Could not save on this phone."
       action={onRetry && { label: 'Retry', onPress: onRetry }}
     >
-      What you entered is still here. Check that the phone has free storage, then try again.
+      Your input is still here. Free some storage and try again.
     </Notice>
   );
 }
