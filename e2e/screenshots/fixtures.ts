@@ -40,7 +40,7 @@ export const test = baseTest.extend<DemoFixtures>({
 
   demoSurveyorPage: async ({ openPage }, provide) => {
     const page = await openPreviewPage(openPage, getDemoSession('surveyor'));
-    await stallRequests(page, '**/sync/push');
+    await stallRequests(page, '**/sync/push*');
     await provide(page);
   },
 });

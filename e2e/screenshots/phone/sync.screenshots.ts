@@ -35,7 +35,7 @@ test('pending items', async ({ surveyorPage: page, organisation }) => {
 test('failed items', async ({ surveyorPage: page, organisation }) => {
   await organisation.createSurvey();
   await recordFindingOffline(page);
-  await page.route('**/sync/push', (route) => route.abort());
+  await page.route('**/sync/push*', (route) => route.abort());
   await setDeviceSwitch(page, 'Airplane mode', false);
   await captureScreen(page, 'sync-retrying', 'Gable keeps trying.');
   while (await page.getByText('could not be sent').isHidden()) {
