@@ -5,9 +5,9 @@ from PIL import Image
 from tests.support.sync_ops import RECORDED_AT
 
 
-def build_jpeg(size=(800, 600), shade=128):
+def build_jpeg(size=(800, 600), shade=128, exif=b""):
     output = BytesIO()
-    Image.new("L", size, shade).save(output, "JPEG")
+    Image.new("L", size, shade).save(output, "JPEG", exif=exif)
     return output.getvalue()
 
 

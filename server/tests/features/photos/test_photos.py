@@ -2,7 +2,7 @@ import asyncio
 from io import BytesIO
 
 import pytest
-from PIL import Image
+from PIL import ExifTags, Image
 
 from gable.features.photos.storage import get_photo_path
 from gable.models.records import Photo
@@ -46,6 +46,20 @@ async def test_thumbnail_is_reduced(surveyor_client, photo):
     thumbnail = await download_photo(surveyor_client, response, size="thumbnail")
 
     assert Image.open(BytesIO(thumbnail.content)).size == (320, 240)
+
+
+async def test_photo_with_malformed_exif_is_stored_upright(surveyor_client, photo):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Maker"})
+    # Changes the type of the Make tag from ASCII to FLOAT.
+    malformed_exif = exif.tobytes().replace(
+        bytes.fromhex("010f 0002 00000006"), bytes.fromhex("010f 000b 00000001")
+    )
+    response = await upload_photo(surveyor_client, photo, build_jpeg(exif=malformed_exif))
+
+    thumbnail = await download_photo(surveyor_client, response, size="thumbnail")
+
+    assert Image.open(BytesIO(thumbnail.content)).size == (240, 320)
 
 
 async def test_download_names_a_missing_file(surveyor_client, settings, photo):
