@@ -182,6 +182,14 @@ async def test_pdf_file_name_has_only_safe_characters(admin_client, builder):
     assert response.headers["Content-Disposition"].endswith('filename="survey-report-T-1-2.pdf"')
 
 
+async def test_pdf_that_exceeds_the_timeout_is_refused(admin_client, survey, monkeypatch):
+    monkeypatch.setattr("gable.features.reports.pdf_rendering.RENDER_TIMEOUT_SECONDS", 0)
+
+    response = await admin_client.get(f"/surveys/{survey.id}/report.pdf")
+
+    assert (response.status_code, response.json()["code"]) == (503, "pdf_timeout")
+
+
 def test_pdf_error_names_pango_when_it_cannot_load():
     with (
         pytest.raises(UnavailableError, match="Pango"),

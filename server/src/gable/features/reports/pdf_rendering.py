@@ -1,4 +1,8 @@
+from anyio import fail_after, to_process
+
 from gable.core.errors import UnavailableError
+
+RENDER_TIMEOUT_SECONDS = 240
 
 
 def render_pdf(html: str) -> bytes:
@@ -15,3 +19,15 @@ def render_pdf(html: str) -> bytes:
     document = HTML(string=html, url_fetcher=URLFetcher(allowed_protocols={"data"}))
     pdf_bytes: bytes = document.write_pdf()
     return pdf_bytes
+
+
+async def render_pdf_in_worker(html: str) -> bytes:
+    try:
+        with fail_after(RENDER_TIMEOUT_SECONDS):
+            return await to_process.run_sync(render_pdf, html, cancellable=True)
+    except TimeoutError as error:
+        raise UnavailableError(
+            "pdf_timeout",
+            f"This PDF was not ready within the limit of {RENDER_TIMEOUT_SECONDS} seconds. "
+            "Try again later.",
+        ) from error

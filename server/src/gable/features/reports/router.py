@@ -2,7 +2,7 @@ import re
 from typing import Annotated
 from uuid import UUID
 
-from anyio import to_process, to_thread
+from anyio import to_thread
 from fastapi import APIRouter, Depends, Response
 from fastapi.responses import HTMLResponse
 
@@ -10,7 +10,7 @@ from gable.authorization.dependencies import AuthenticatedCaller
 from gable.core.dependencies import AppSessionFactory, AppSettings, begin_snapshot
 from gable.features.reports.content import ReportContent, load_report_content
 from gable.features.reports.html_rendering import render_html
-from gable.features.reports.pdf_rendering import render_pdf
+from gable.features.reports.pdf_rendering import render_pdf_in_worker
 from gable.schemas.files import describe_file_response
 
 CONTENT_SECURITY_POLICY = (
@@ -45,7 +45,7 @@ async def get_report_pdf(content: RequestedReport, settings: AppSettings) -> Res
     html = await to_thread.run_sync(render_html, content, settings.photo_directory)
     reference = re.sub("[^A-Za-z0-9]+", "-", content.survey.property.reference)
     return Response(
-        await to_process.run_sync(render_pdf, html),
+        await render_pdf_in_worker(html),
         media_type="application/pdf",
         headers={"Content-Disposition": f'attachment; filename="survey-report-{reference}.pdf"'},
     )
