@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/controls';
 import { setDeviceSwitch } from '../support/devToolbar';
 import { expect, test } from '../support/fixtures';
 
@@ -9,10 +10,6 @@ const GRADES = [
   { element: 'Roof structure', grade: '2 Fair', photoCount: 0 },
   { element: 'Chimney', grade: '3 Poor', photoCount: 2 },
 ];
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function recordVisitOffline(page: Page) {
   await page.clock.setSystemTime(VISIT_TIME);
