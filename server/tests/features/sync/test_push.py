@@ -44,7 +44,8 @@ async def test_query_count_does_not_grow_with_op_count(app, builder, surveyor_cl
 
 
 async def push_gzip_body(client, content):
-    headers = {"Content-Type": "application/json", "Content-Encoding": "gzip"}
+    """Send `content` as Android does, with no Content-Encoding header."""
+    headers = {"Content-Type": "application/json"}
     return await client.post("/sync/push", content=content, headers=headers)
 
 
@@ -64,7 +65,7 @@ async def test_size_limit_applies_to_decompressed_body(surveyor_client):
 
 
 async def test_corrupt_gzip_is_refused(surveyor_client):
-    response = await push_gzip_body(surveyor_client, b"not gzip")
+    response = await push_gzip_body(surveyor_client, b"\x1f\x8bcorrupt data")
 
     assert response.status_code == 400
 

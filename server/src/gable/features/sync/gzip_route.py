@@ -1,4 +1,4 @@
-"""Accepts a request body with `Content-Encoding: gzip`."""
+"""Accepts a gzipped request body."""
 
 import zlib
 from collections.abc import Callable, Coroutine
@@ -9,11 +9,14 @@ from fastapi import HTTPException, Request, Response
 from fastapi.routing import APIRoute
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 
+GZIP_MAGIC_NUMBER = b"\x1f\x8b"
+
 
 class GzipRequest(Request):
     async def body(self) -> bytes:
         body = await super().body()
-        if self.headers.get("content-encoding") != "gzip":
+        # React Native on Android removes Content-Encoding from a request with a binary body.
+        if not body.startswith(GZIP_MAGIC_NUMBER):
             return body
 
         # The route's max_body_size also limits the decompressed body.
