@@ -5,8 +5,15 @@ import { captureState } from '../captureState';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+/** Runs in the page. Images below the viewport load lazily. */
+function areVisibleImagesLoaded() {
+  return [...document.images].every(
+    (image) => image.complete || image.getBoundingClientRect().top > innerHeight,
+  );
+}
+
 export async function captureView(page: Page, name: string, extraViewports: ViewportSize[] = []) {
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(areVisibleImagesLoaded);
   await captureState(page, 'dashboard', name, extraViewports);
 }
 

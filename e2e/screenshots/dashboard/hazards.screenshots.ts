@@ -27,6 +27,6 @@ test('closed cases', async ({ demoAdminPage: page }) => {
   await openAdminPage(page, '/hazards?closed=true');
   await captureView(page, 'hazards-closed');
 
-  await followLink(page, 'LS');
+  await followLink(page, 'Road');
   await captureView(page, 'hazard-case-closed');
 });

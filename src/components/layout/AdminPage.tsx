@@ -24,6 +24,8 @@ interface AdminPageProps {
   /** Shown beside the title. */
   badge?: ReactNode;
   actions?: ReactNode;
+  /** Before `actions`. On a phone they scroll with the content, to keep the header short. */
+  secondaryActions?: ReactNode;
   /** `label` is the accessible name, such as "Back to Surveys". */
   backLink?: { label: string; onPress: () => void };
   children: ReactNode;
@@ -34,11 +36,14 @@ export function AdminPage({
   subtitle,
   badge,
   actions,
+  secondaryActions,
   backLink,
   children,
 }: AdminPageProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const paddingHorizontal = useBreakpoints().isWide ? space.xxxl : space.lg;
+  const { isPhone, isWide } = useBreakpoints();
+  const headerSecondaryActions = !isPhone && secondaryActions;
+  const paddingHorizontal = isWide ? space.xxxl : space.lg;
   const scrollRef = useRef<ScrollView>(null);
   const scrollToTop = useCallback(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), []);
   usePageTitle(title);
@@ -59,8 +64,9 @@ export function AdminPage({
               <TextSlot tone="neutral">{subtitle}</TextSlot>
             </View>
           </Row>
-          {Boolean(actions) && (
+          {Boolean(actions || headerSecondaryActions) && (
             <Row wrap style={styles.shrink}>
+              {headerSecondaryActions}
               {actions}
             </Row>
           )}
@@ -74,6 +80,7 @@ export function AdminPage({
           { paddingHorizontal, paddingBottom: space.xxl + insets.bottom },
         ]}
       >
+        {isPhone && Boolean(secondaryActions) && <Row wrap>{secondaryActions}</Row>}
         <ScrollToTopContext value={scrollToTop}>{children}</ScrollToTopContext>
       </KeyboardScrollView>
     </KeyboardSafeView>

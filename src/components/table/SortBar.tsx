@@ -49,6 +49,10 @@ export function SortBar<Item>({
 }
 
 const styles = StyleSheet.create({
-  bar: { padding: space.sm, paddingLeft: space.lg, backgroundColor: palette.groupHeader },
+  bar: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: palette.groupHeader,
+  },
   select: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -46,21 +47,26 @@ export function HazardCaseDetailScreen({
         )
       }
     >
-      <QueryView query={query} skeleton={<SidePanelSkeleton panelSize="large" />}>
-        {(hazardCase) => (
-          <>
-            <CaseNotices hazardCase={hazardCase} />
-            <SidePanelLayout panelSize="large" panel={<CaseDetailsCard hazardCase={hazardCase} />}>
-              <TargetsCard hazardCase={hazardCase} />
-              <EvidenceCard hazardCase={hazardCase} />
-              <LinkedRepairsCard repairLines={hazardCase.repairLines} />
-            </SidePanelLayout>
-            {isClosing && (
-              <CloseCaseDialog hazardCase={hazardCase} onClose={() => setIsClosing(false)} />
-            )}
-          </>
-        )}
-      </QueryView>
+      <NotFoundGuard error={query.error} onOpenList={backLink.onPress}>
+        <QueryView query={query} skeleton={<SidePanelSkeleton panelSize="large" />}>
+          {(hazardCase) => (
+            <>
+              <CaseNotices hazardCase={hazardCase} />
+              <SidePanelLayout
+                panelSize="large"
+                panel={<CaseDetailsCard hazardCase={hazardCase} />}
+              >
+                <TargetsCard hazardCase={hazardCase} />
+                <EvidenceCard hazardCase={hazardCase} />
+                <LinkedRepairsCard repairLines={hazardCase.repairLines} />
+              </SidePanelLayout>
+              {isClosing && (
+                <CloseCaseDialog hazardCase={hazardCase} onClose={() => setIsClosing(false)} />
+              )}
+            </>
+          )}
+        </QueryView>
+      </NotFoundGuard>
     </AdminPage>
   );
 }

@@ -1,3 +1,4 @@
+import { formatListCount } from '@/screens/admin/countText';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -13,20 +14,23 @@ import { useListParams } from '@/components/table/useListParams';
 import { QueryView } from '@/components/ui/QueryView';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { EmptyView, NoMatchView } from '@/components/ui/StateViews';
-import { formatCount, joinDetails } from '@/domain/formatting';
+import { joinDetails } from '@/domain/formatting';
 import { HAZARD_CASE_KIND_LABELS } from '@/domain/hazardCases';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { ExportCsvButton } from '@/screens/admin/exports/components/ExportCsvButton';
 import type { AdminStackParams } from '@/screens/routes';
 
-import { HAZARD_CASE_COLUMNS } from './components/hazardCaseColumns';
+import { buildHazardCaseColumns } from './components/hazardCaseColumns';
 
 const STATE_OPTIONS = buildOptions({ open: 'Open cases', closed: 'Closed cases' });
 const KIND_OPTIONS = buildOptions(HAZARD_CASE_KIND_LABELS);
 
-function describeList(caseCount: number, isClosed: boolean): string {
+function describeList(
+  caseCount: number,
+  { isClosed, hasFilters }: { isClosed: boolean; hasFilters: boolean },
+): string {
   return joinDetails(
-    formatCount(caseCount, isClosed ? 'closed case' : 'open case'),
+    formatListCount(caseCount, { hasFilters }, isClosed ? 'closed case' : 'open case'),
     caseCount > 1 && (isClosed ? 'latest first' : 'nearest target first'),
   );
 }
@@ -37,31 +41,31 @@ export function HazardCaseListScreen({
   const client = useApiClient();
   const list = useListParams(zListHazardCasesQuery);
   const { closed: isClosed, kind, search } = list.query;
+  const hasFilters = Boolean(kind || search);
   const query = useQuery({
     ...listHazardCasesOptions({ client, query: list.query }),
     placeholderData: keepPreviousData,
   });
 
-  const emptyView =
-    kind || search ? (
-      <NoMatchView
-        searchText={search}
-        onClear={() => list.setFilters({ kind: null, search: null })}
-      />
-    ) : (
-      <EmptyView
-        icon="shield-check-outline"
-        tone={isClosed ? 'neutral' : 'success'}
-        title={isClosed ? 'No closed cases' : 'No open cases'}
-        message="A case opens as soon as a surveyor sends an emergency or significant hazard, or a room with severe damp."
-      />
-    );
+  const emptyView = hasFilters ? (
+    <NoMatchView
+      searchText={search}
+      onClear={() => list.setFilters({ kind: null, search: null })}
+    />
+  ) : (
+    <EmptyView
+      icon="shield-check-outline"
+      tone={isClosed ? 'neutral' : 'success'}
+      title={isClosed ? 'No closed cases' : 'No open cases'}
+      message="A case opens as soon as a surveyor sends an emergency or significant hazard, or a room with severe damp."
+    />
+  );
 
   return (
     <AdminPage
       title="Hazards"
-      subtitle={query.data && describeList(query.data.totalCount, isClosed)}
-      actions={<ExportCsvButton list="hazard-cases" filter={list.filters} />}
+      subtitle={query.data && describeList(query.data.totalCount, { isClosed, hasFilters })}
+      secondaryActions={<ExportCsvButton list="hazard-cases" filter={list.filters} />}
     >
       <FilterBar searchLabel="Search by address, postcode or reference" search={list.search}>
         <FilterSelect
@@ -82,7 +86,7 @@ export function HazardCaseListScreen({
         {({ items, totalCount }) => (
           <DataTable
             label="Hazard cases"
-            columns={HAZARD_CASE_COLUMNS}
+            columns={buildHazardCaseColumns(isClosed)}
             items={items}
             getKey={({ id }) => id}
             onRowPress={({ id }) => navigation.navigate('HazardCaseDetail', { hazardCaseId: id })}

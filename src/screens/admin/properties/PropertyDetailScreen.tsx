@@ -1,3 +1,4 @@
+import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -39,21 +40,23 @@ export function PropertyDetailScreen({
       backLink={backLink}
       actions={property && <PropertyActions property={property} />}
     >
-      <QueryView query={query}>
-        {(detail) => (
-          <>
-            {detail.deleted && (
-              <Notice tone="warning" title="This property is deleted.">
-                It is left out of lists and figures. Restore it to edit or survey it. Its cancelled
-                surveys can then be reinstated.
-              </Notice>
-            )}
-            <PropertyDetailsCards property={detail} />
-            <SurveyHistoryCard surveys={detail.surveys} onOpenSurvey={openSurvey} />
-            <LatestConditionCard conditions={detail.conditions} onOpenSurvey={openSurvey} />
-          </>
-        )}
-      </QueryView>
+      <NotFoundGuard error={query.error} onOpenList={backLink.onPress}>
+        <QueryView query={query}>
+          {(detail) => (
+            <>
+              {detail.deleted && (
+                <Notice tone="warning" title="This property is deleted.">
+                  It is left out of lists and figures. Restore it to edit or survey it. Its
+                  cancelled surveys can then be reinstated.
+                </Notice>
+              )}
+              <PropertyDetailsCards property={detail} />
+              <SurveyHistoryCard surveys={detail.surveys} onOpenSurvey={openSurvey} />
+              <LatestConditionCard conditions={detail.conditions} onOpenSurvey={openSurvey} />
+            </>
+          )}
+        </QueryView>
+      </NotFoundGuard>
     </AdminPage>
   );
 }

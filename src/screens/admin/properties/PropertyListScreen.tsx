@@ -9,10 +9,8 @@ import { useListParams } from '@/components/table/useListParams';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
-import { Row } from '@/components/ui/Stack';
 import { EmptyView, NoMatchView } from '@/components/ui/StateViews';
 import { useApiClient } from '@/hooks/useActiveSession';
-import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { formatListCount } from '@/screens/admin/countText';
 import { ExportCsvButton } from '@/screens/admin/exports/components/ExportCsvButton';
 import type { AdminStackParams } from '@/screens/routes';
@@ -29,7 +27,6 @@ export function PropertyListScreen({
   navigation,
 }: NativeStackScreenProps<AdminStackParams, 'PropertyList'>): ReactElement {
   const client = useApiClient();
-  const { isPhone } = useBreakpoints();
   const list = useListParams(querySchema);
   const [isAdding, setIsAdding] = useState(false);
   const query = useQuery({
@@ -42,10 +39,10 @@ export function PropertyListScreen({
   }
 
   const fileActions = (
-    <Row wrap>
+    <>
       <ExportCsvButton list="properties" filter={list.filters} />
       <Button label="Import CSV" icon="upload" variant="outlined" onPress={openImport} />
-    </Row>
+    </>
   );
   const emptyView = list.hasFilters ? (
     <NoMatchView searchText={list.search.value} onClear={list.clearFilters} />
@@ -64,14 +61,9 @@ export function PropertyListScreen({
       subtitle={
         query.data && formatListCount(query.data.totalCount, list, 'property', 'properties')
       }
-      actions={
-        <>
-          {!isPhone && fileActions}
-          <Button label="Add property" icon="plus" onPress={() => setIsAdding(true)} />
-        </>
-      }
+      secondaryActions={fileActions}
+      actions={<Button label="Add property" icon="plus" onPress={() => setIsAdding(true)} />}
     >
-      {isPhone && fileActions}
       <PropertyFilterBar list={list} />
       <QueryView query={query} skeleton={<RowsSkeleton />}>
         {(page) => (

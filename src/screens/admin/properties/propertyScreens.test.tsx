@@ -84,6 +84,18 @@ describe('the list', () => {
 });
 
 describe('the detail page', () => {
+  it('leads to the list when the property does not exist', async () => {
+    const error = { code: 'not_found', message: 'This property could not be found.' };
+    const { navigation } = await renderDetail({
+      [`GET ${propertyPath}`]: new ErrorReply(404, error),
+      'GET /properties': { items: [], totalCount: 0 },
+    });
+
+    await pressButton('Go to the list');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('PropertyList');
+  });
+
   it('saves only the edited field', async () => {
     const { api } = await renderDetail({ [`PATCH ${propertyPath}`]: property });
 

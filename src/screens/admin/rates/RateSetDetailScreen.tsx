@@ -1,3 +1,4 @@
+import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -15,7 +16,8 @@ export function RateSetDetailScreen({
   route,
 }: NativeStackScreenProps<AdminStackParams, 'RateSetDetail'>): ReactElement {
   const { rateSetId } = route.params;
-  const rateSet = useRateItems(rateSetId).query.data?.rateSet;
+  const { query } = useRateItems(rateSetId);
+  const rateSet = query.data?.rateSet;
   const backLink = useBackLink('RateSetList');
 
   return (
@@ -35,7 +37,9 @@ export function RateSetDetailScreen({
         !rateSet.active && <RateSetActions rateSet={rateSet} onDiscarded={backLink.onPress} />
       }
     >
-      <RateItemTable rateSetId={rateSetId} />
+      <NotFoundGuard error={query.error} onOpenList={backLink.onPress}>
+        <RateItemTable rateSetId={rateSetId} />
+      </NotFoundGuard>
     </AdminPage>
   );
 }

@@ -16,8 +16,10 @@ import { useAdminNavigation } from '@/screens/admin/hooks/useAdminNavigation';
 import { ForecastView } from './components/ForecastView';
 import { UnitCostsDialog } from './components/UnitCostsDialog';
 
-function describeCoverage({ gradedCount, propertyCount }: Coverage): string {
-  return `Covers ${formatInteger(gradedCount)} of ${formatCount(propertyCount, 'home')}`;
+function describeCoverage({ gradedCount, propertyCount }: Coverage): string | null {
+  return gradedCount > 0
+    ? `Covers ${formatInteger(gradedCount)} of ${formatCount(propertyCount, 'home')}`
+    : null;
 }
 
 export function RenewalsScreen(): ReactElement {

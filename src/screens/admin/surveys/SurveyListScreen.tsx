@@ -53,12 +53,8 @@ export function SurveyListScreen({
     <AdminPage
       title="Surveys"
       subtitle={query.data && formatListCount(query.data.totalCount, list, 'survey')}
-      actions={
-        <>
-          <ExportCsvButton list="surveys" filter={list.filters} />
-          <Button label="New survey" icon="plus" onPress={() => setIsCreating(true)} />
-        </>
-      }
+      secondaryActions={<ExportCsvButton list="surveys" filter={list.filters} />}
+      actions={<Button label="New survey" icon="plus" onPress={() => setIsCreating(true)} />}
     >
       <SurveyFilterBar search={list.search} filters={list.filters} onChange={list.setFilters} />
       <QueryView query={query} skeleton={<RowsSkeleton />}>

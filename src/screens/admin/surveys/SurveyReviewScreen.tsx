@@ -1,3 +1,4 @@
+import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -58,13 +59,15 @@ export function SurveyReviewScreen({
         )
       }
     >
-      <QueryView query={reviewQuery} skeleton={<SidePanelSkeleton />}>
-        {(loadedReview) => (
-          <QueryView query={referenceDataQuery} skeleton={<SidePanelSkeleton />}>
-            {(referenceData) => <ReviewContent review={{ ...loadedReview, referenceData }} />}
-          </QueryView>
-        )}
-      </QueryView>
+      <NotFoundGuard error={reviewQuery.error} onOpenList={backLink.onPress}>
+        <QueryView query={reviewQuery} skeleton={<SidePanelSkeleton />}>
+          {(loadedReview) => (
+            <QueryView query={referenceDataQuery} skeleton={<SidePanelSkeleton />}>
+              {(referenceData) => <ReviewContent review={{ ...loadedReview, referenceData }} />}
+            </QueryView>
+          )}
+        </QueryView>
+      </NotFoundGuard>
     </AdminPage>
   );
 }

@@ -31,7 +31,7 @@ function describeProgress({ steps }: HazardCaseSummary): string {
   return `${requiredSteps.filter((step) => step.completedAt).length} of ${requiredSteps.length}`;
 }
 
-export const HAZARD_CASE_COLUMNS: Column<HazardCaseSummary>[] = [
+const COLUMNS: Column<HazardCaseSummary>[] = [
   {
     title: 'Property',
     flex: 2,
@@ -56,9 +56,15 @@ export const HAZARD_CASE_COLUMNS: Column<HazardCaseSummary>[] = [
     isTableOnly: true,
     renderCell: describeProgress,
   },
-  {
-    title: 'Next target',
-    width: 172,
-    renderCell: (hazardCase) => <DeadlineBadge hazardCase={hazardCase} />,
-  },
 ];
+
+export function buildHazardCaseColumns(isClosed: boolean): Column<HazardCaseSummary>[] {
+  return [
+    ...COLUMNS,
+    {
+      title: isClosed ? 'Status' : 'Next target',
+      width: 172,
+      renderCell: (hazardCase) => <DeadlineBadge hazardCase={hazardCase} />,
+    },
+  ];
+}

@@ -15,13 +15,13 @@ const NOT_RECORDED = <Text tone="neutral">Not recorded</Text>;
 export function PropertyDetailsCards({ property }: { property: PropertySummary }): ReactElement {
   return (
     <Row wrap gap="lg" align="stretch">
-      <Card title="Details" icon="home-outline" style={styles.card}>
+      <Card title="Details" style={styles.card}>
         <DetailRow label="Type">{PROPERTY_TYPE_LABELS[property.propertyType]}</DetailRow>
         <DetailRow label="Built">{property.buildYear ?? NOT_RECORDED}</DetailRow>
         <DetailRow label="Bedrooms">{property.bedrooms ?? NOT_RECORDED}</DetailRow>
         <DetailRow label="Last stock survey">{renderLastStockSurvey(property)}</DetailRow>
       </Card>
-      <Card title="Access notes" icon="key-outline" style={styles.card}>
+      <Card title="Access notes" style={styles.card}>
         {property.accessNotes ? (
           <Text selectable>{property.accessNotes}</Text>
         ) : (

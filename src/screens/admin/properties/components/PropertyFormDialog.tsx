@@ -63,7 +63,7 @@ export function PropertyFormDialog({ property, onClose }: PropertyFormDialogProp
       onClose={onClose}
     >
       <FormTextField
-        autoFocus
+        autoFocus={!property}
         control={control}
         name="reference"
         label="Reference"

@@ -54,7 +54,7 @@ export function RateSetActions({ rateSet, onDiscarded }: RateSetActionsProps): R
       />
       {openDialog === 'activate' && (
         <ConfirmDialog
-          title={`Activate ${rateSet.name}?`}
+          title={`Activate “${rateSet.name}”?`}
           message="Surveys that start from now on will use it. Surveys that have started keep their current rates, and saved repair lines never change."
           confirmLabel={`Activate ${formatCount(rateSet.itemCount, 'rate')}`}
           tone="success"
@@ -66,7 +66,7 @@ export function RateSetActions({ rateSet, onDiscarded }: RateSetActionsProps): R
       )}
       {openDialog === 'discard' && (
         <ConfirmDialog
-          title={`Discard ${rateSet.name}?`}
+          title={`Discard “${rateSet.name}”?`}
           message={`This deletes the draft and its ${formatCount(rateSet.itemCount, 'rate')}. No survey has used it.`}
           confirmLabel="Discard"
           tone="error"

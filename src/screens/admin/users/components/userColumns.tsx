@@ -54,11 +54,12 @@ function OpenSurveysLink({ user }: CellProps): ReactElement {
 
 export function buildUserColumns(onAction: (action: UserAction) => void): Column<UserSummary>[] {
   return [
-    { title: 'Name', flex: 2, sortKey: 'name', renderCell: (user) => <NameCell user={user} /> },
-    { title: 'Role', sortKey: 'role', renderCell: ({ role }) => ROLE_LABELS[role] },
-    { title: 'Status', renderCell: (user) => <UserStatusBadge user={user} /> },
+    { title: 'Name', flex: 2.5, sortKey: 'name', renderCell: (user) => <NameCell user={user} /> },
+    { title: 'Role', flex: 1.1, sortKey: 'role', renderCell: ({ role }) => ROLE_LABELS[role] },
+    { title: 'Status', width: 88, renderCell: (user) => <UserStatusBadge user={user} /> },
     {
       title: 'Open surveys',
+      flex: 1.2,
       sortKey: 'openSurveyCount',
       renderCell: (user) =>
         user.openSurveyCount > 0 ? (
@@ -69,7 +70,7 @@ export function buildUserColumns(onAction: (action: UserAction) => void): Column
     },
     {
       title: 'Last sync',
-      flex: 1.3,
+      flex: 1.5,
       sortKey: 'lastSyncedAt',
       renderCell: ({ role, lastSyncedAt }) =>
         lastSyncedAt ? formatDate(lastSyncedAt, 'dateTime') : role === 'surveyor' && 'Never',

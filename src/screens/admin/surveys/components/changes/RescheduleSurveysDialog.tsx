@@ -30,6 +30,7 @@ export function RescheduleSurveysDialog(
       {...submission}
       title={`Reschedule ${subject}`}
       submitLabel={dueDate ? 'Reschedule' : 'Remove due date'}
+      tone={dueDate ? 'primary' : 'error'}
       onClose={onClose}
     >
       <FormDateField control={form.control} name="dueDate" label="Due date" />

@@ -15,6 +15,7 @@ function renderStatus(survey: SurveyListItem): ReactElement {
   return (
     <Row wrap gap="xs">
       <StatusBadge status={survey.status} isCancelled={survey.cancelledAt !== null} />
+      {survey.property.deleted && <Badge label="Property deleted" />}
       {survey.noAccessCount > 0 && <Badge label={`No access × ${survey.noAccessCount}`} />}
       {survey.hasRejectedRecords && <Badge label="Held on a phone" tone="warning" />}
     </Row>
