@@ -1,4 +1,3 @@
-import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { joinDetails, splitAddress } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
+import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import { SidePanelLayout } from '@/screens/admin/components/SidePanelLayout';
 import { SidePanelSkeleton } from '@/screens/admin/components/SidePanelSkeleton';
 import { useBackLink } from '@/screens/admin/hooks/useBackLink';

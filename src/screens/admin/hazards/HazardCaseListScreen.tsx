@@ -1,4 +1,3 @@
-import { formatListCount } from '@/screens/admin/countText';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -17,6 +16,7 @@ import { EmptyView, NoMatchView } from '@/components/ui/StateViews';
 import { joinDetails } from '@/domain/formatting';
 import { HAZARD_CASE_KIND_LABELS } from '@/domain/hazardCases';
 import { useApiClient } from '@/hooks/useActiveSession';
+import { formatListCount } from '@/screens/admin/countText';
 import { ExportCsvButton } from '@/screens/admin/exports/components/ExportCsvButton';
 import type { AdminStackParams } from '@/screens/routes';
 

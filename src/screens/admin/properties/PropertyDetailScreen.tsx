@@ -1,4 +1,3 @@
-import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { joinDetails, splitAddress } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
+import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import { useBackLink } from '@/screens/admin/hooks/useBackLink';
 import type { AdminStackParams } from '@/screens/routes';
 

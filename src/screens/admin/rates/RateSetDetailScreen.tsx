@@ -1,9 +1,9 @@
-import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AdminPage } from '@/components/layout/AdminPage';
 import { formatCount, formatDate, joinDetails } from '@/domain/formatting';
+import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import { useBackLink } from '@/screens/admin/hooks/useBackLink';
 import type { AdminStackParams } from '@/screens/routes';
 

@@ -1,4 +1,3 @@
-import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -12,6 +11,7 @@ import { formatInteger, joinDetails, splitAddress } from '@/domain/formatting';
 import { SURVEY_TYPE_LABELS } from '@/domain/labels';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useReferenceData } from '@/hooks/useReferenceData';
+import { NotFoundGuard } from '@/screens/admin/components/NotFoundGuard';
 import { SidePanelSkeleton } from '@/screens/admin/components/SidePanelSkeleton';
 import { useBackLink } from '@/screens/admin/hooks/useBackLink';
 import type { AdminStackParams } from '@/screens/routes';

@@ -43,7 +43,7 @@ export const SURVEY_COLUMNS: Column<SurveyListItem>[] = [
   {
     title: 'Type',
     sortKey: 'type',
-    width: 112,
+    flex: 1.15,
     renderCell: ({ type }) => SURVEY_TYPE_LABELS[type],
   },
   { title: 'Status', sortKey: 'status', flex: 1.3, renderCell: renderStatus },

@@ -18,10 +18,12 @@ import { renderRecordPhotos } from './evidenceColumns';
 import { RecordedCaption } from './RecordedCaption';
 import { useReview } from '../../hooks/useReview';
 
+/** The code moves above the description when the column is narrow. */
 function RepairDescription({ line }: { line: RepairLineRecord }): ReactElement {
   const review = useReview();
   return (
     <Row wrap>
+      <Text style={styles.code}>{line.code}</Text>
       <View style={styles.description}>
         <Text>{line.description}</Text>
         {line.notes !== '' && <Text variant="caption">{line.notes}</Text>}
@@ -33,9 +35,8 @@ function RepairDescription({ line }: { line: RepairLineRecord }): ReactElement {
 }
 
 const COLUMNS: Column<RepairLineRecord>[] = [
-  { title: 'Code', width: 64, renderCell: ({ code }) => code },
   {
-    title: 'Description',
+    title: 'Code and description',
     isPrimary: true,
     renderCell: (line) => <RepairDescription line={line} />,
   },
@@ -80,7 +81,8 @@ export function RepairsCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  description: { flexGrow: 1, flexBasis: 160 },
+  code: { minWidth: 64 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   photos: { maxWidth: '100%' },
   totals: { padding: space.lg },
 });
