@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** Waits until the page has its heading and no skeleton. */
 export async function waitForContent(page: Page) {
@@ -10,14 +10,6 @@ export async function waitForContent(page: Page) {
 export async function openAdminPage(page: Page, path: string) {
   await page.goto(`/dashboard${path}`);
   await waitForContent(page);
-}
-
-export function clickButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
-export function clickDialogButton(page: Page, name: string | RegExp) {
-  return clickButton(page.getByRole('dialog'), name);
 }
 
 /** Follows the first link whose name contains `name`. */

@@ -1,9 +1,11 @@
 import type { Page, ViewportSize } from '@playwright/test';
 
-import { clickButton, waitForContent } from '../../support/adminActions';
+import { waitForContent } from '../../support/adminActions';
+import { pressButton, waitForText } from '../../support/controls';
 import { captureState } from '../captureState';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
+const HALF_SCREEN_VIEWPORT = { width: 960, height: 920 };
 
 /** Runs in the page. Images below the viewport load lazily. */
 function areVisibleImagesLoaded() {
@@ -17,14 +19,14 @@ export async function captureView(page: Page, name: string, extraViewports: View
   await captureState(page, 'dashboard', name, extraViewports);
 }
 
-/** A main page is also captured at phone width. */
+/** A main page is also captured on a phone, and where the side rail leaves it little width. */
 export function captureMainPage(page: Page, name: string) {
-  return captureView(page, name, [PHONE_VIEWPORT]);
+  return captureView(page, name, [HALF_SCREEN_VIEWPORT, PHONE_VIEWPORT]);
 }
 
 /** Opens a dialog with the button `buttonName`, captures it and closes it. */
 export async function captureDialog(page: Page, buttonName: string | RegExp, name: string) {
-  await clickButton(page, buttonName);
+  await pressButton(page, buttonName);
   await page.getByRole('dialog').waitFor();
   await waitForContent(page);
   await captureView(page, name);
@@ -32,7 +34,7 @@ export async function captureDialog(page: Page, buttonName: string | RegExp, nam
 }
 
 export async function captureText(page: Page, text: string | RegExp, name: string) {
-  await page.getByText(text).first().waitFor();
+  await waitForText(page, text);
   await captureView(page, name);
 }
 

@@ -1,9 +1,5 @@
-import {
-  clickButton,
-  clickDialogButton,
-  followLink,
-  openAdminPage,
-} from '../../support/adminActions';
+import { followLink, openAdminPage } from '../../support/adminActions';
+import { pressButton } from '../../support/controls';
 import { test } from '../fixtures';
 import { captureDialogError, captureMainPage, captureView } from './captureDashboard';
 
@@ -18,8 +14,8 @@ test('open cases', async ({ demoAdminPage: page }) => {
   await followLink(page, '41 Beck Street');
   await captureMainPage(page, 'hazard-case');
 
-  await clickButton(page, 'Close case');
-  await clickDialogButton(page, 'Close case');
+  await pressButton(page, 'Close case');
+  await pressButton(page, 'Close case');
   await captureDialogError(page, 'hazard-case-close-invalid');
 });
 

@@ -1,4 +1,5 @@
-import { clickButton, followLink, openAdminPage } from '../../support/adminActions';
+import { followLink, openAdminPage } from '../../support/adminActions';
+import { pressButton } from '../../support/controls';
 import { chooseCsvFile } from '../../support/spreadsheets';
 import { test } from '../fixtures';
 import { captureDialog, captureMainPage, captureText, captureView } from './captureDashboard';
@@ -32,7 +33,7 @@ test('a rate import', async ({ organisation, adminPage: page }) => {
   await page.getByText('rows ready').waitFor();
   await captureMainPage(page, 'rate-import-preview');
 
-  await clickButton(page, 'Save as draft');
+  await pressButton(page, 'Save as draft');
   await page.waitForURL('/dashboard/rates');
   await followLink(page, 'Upload');
   await captureView(page, 'rate-set-draft');
@@ -55,6 +56,6 @@ test('a property import', async ({ organisation, adminPage: page }) => {
   await page.getByRole('checkbox', { name: 'Update existing properties' }).check();
   await captureText(page, 'will be updated', 'property-import-preview');
 
-  await clickButton(page, 'Import 2 properties');
+  await pressButton(page, 'Import 2 properties');
   await captureText(page, 'Import finished', 'property-import-finished');
 });

@@ -1,4 +1,5 @@
-import { clickButton, clickDialogButton, openAdminPage } from '../../support/adminActions';
+import { openAdminPage } from '../../support/adminActions';
+import { pressButton } from '../../support/controls';
 import { test } from '../fixtures';
 import { captureDialogError, captureMainPage, captureView } from './captureDashboard';
 
@@ -9,7 +10,7 @@ test('dashboard', async ({ demoAdminPage: page }) => {
   await page.getByText('emergency hazard').waitFor();
   await captureMainPage(page, 'dashboard');
 
-  await clickButton(page, 'Kitchen');
+  await pressButton(page, 'Kitchen');
   await captureView(page, 'dashboard-grade-counts', LAPTOP_VIEWPORTS);
 });
 
@@ -23,8 +24,8 @@ test('renewals', async ({ demoAdminPage: page }) => {
   await openAdminPage(page, '/renewals');
   await captureMainPage(page, 'renewals');
 
-  await clickButton(page, 'Unit costs');
+  await pressButton(page, 'Unit costs');
   await page.getByRole('textbox', { name: 'Chimney' }).fill('TBA');
-  await clickDialogButton(page, 'Save costs');
+  await pressButton(page, 'Save costs');
   await captureDialogError(page, 'unit-costs-invalid');
 });

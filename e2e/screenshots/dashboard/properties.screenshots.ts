@@ -1,9 +1,5 @@
-import {
-  clickButton,
-  clickDialogButton,
-  followLink,
-  openAdminPage,
-} from '../../support/adminActions';
+import { followLink, openAdminPage } from '../../support/adminActions';
+import { pressButton } from '../../support/controls';
 import { test } from '../fixtures';
 import {
   captureDialog,
@@ -17,14 +13,14 @@ test('list', async ({ demoAdminPage: page }) => {
   await captureMainPage(page, 'properties');
   await captureDialog(page, 'More filters', 'properties-filters');
 
-  await clickButton(page, 'Add property');
-  await clickDialogButton(page, 'Save property');
+  await pressButton(page, 'Add property');
+  await pressButton(page, 'Save property');
   await captureDialogError(page, 'property-add-invalid');
 });
 
 test('bulk changes', async ({ demoAdminPage: page }) => {
   await openAdminPage(page, '/properties?notSurveyed=true');
-  await clickButton(page, /^Select all/);
+  await pressButton(page, /^Select all/);
   await captureMainPage(page, 'properties-selected');
   await captureDialog(page, 'Assign surveys', 'properties-assign');
   await captureDialog(page, 'Delete selected', 'properties-delete');
@@ -34,10 +30,10 @@ test('an assignment that skips a property', async ({ organisation, adminPage: pa
   await organisation.createSurvey();
   await organisation.createProperty({ address: '16 Alder Close, Leeds' });
   await openAdminPage(page, '/properties');
-  await clickButton(page, /^Select all/);
-  await clickButton(page, 'Assign surveys');
+  await pressButton(page, /^Select all/);
+  await pressButton(page, 'Assign surveys');
   await page.getByRole('combobox', { name: 'Surveyor' }).selectOption('Sam Surveyor');
-  await clickDialogButton(page, 'Assign surveys');
+  await pressButton(page, 'Assign surveys');
   await captureText(page, 'It already has', 'properties-assign-skipped');
 });
 
@@ -58,7 +54,7 @@ test('a long address', async ({ demoAdminPage: page }) => {
 test('a deleted property', async ({ organisation, adminPage: page }) => {
   const property = await organisation.createProperty();
   await openAdminPage(page, `/properties/${property.id}`);
-  await clickButton(page, 'Delete');
-  await clickDialogButton(page, 'Delete property');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Delete property');
   await captureText(page, 'This property is deleted', 'property-deleted');
 });

@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import {
-  clickButton,
-  clickDialogButton,
-  followLink,
-  openAdminPage,
-} from '../../support/adminActions';
+import { followLink, openAdminPage } from '../../support/adminActions';
+import { pressButton } from '../../support/controls';
 import { expect } from '../../support/fixtures';
 import { test } from '../fixtures';
 import {
@@ -28,13 +24,13 @@ test('a completed survey with a large total', async ({ demoAdminPage: page }) =>
 
   await page.getByRole('button', { name: 'photo 1' }).first().click();
   await captureView(page, 'review-photo');
-  await clickButton(page, 'Close photo');
+  await pressButton(page, 'Close photo');
 
   await page.getByText('Total, excluding VAT').scrollIntoViewIfNeeded();
   await captureView(page, 'review-repairs', [{ width: 1200, height: 920 }]);
 
-  await clickButton(page, 'Return to surveyor');
-  await clickDialogButton(page, 'Return survey');
+  await pressButton(page, 'Return to surveyor');
+  await pressButton(page, 'Return survey');
   await captureDialogError(page, 'review-return-invalid');
 });
 

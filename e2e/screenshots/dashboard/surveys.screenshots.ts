@@ -1,4 +1,5 @@
-import { clickButton, clickDialogButton, openAdminPage } from '../../support/adminActions';
+import { openAdminPage } from '../../support/adminActions';
+import { pressButton } from '../../support/controls';
 import { stallRequests, test } from '../fixtures';
 import {
   captureDialog,
@@ -17,7 +18,7 @@ test('list', async ({ demoAdminPage: page }) => {
 
 test('bulk changes', async ({ demoAdminPage: page }) => {
   await openAdminPage(page, '/surveys?status=assigned&overdue=true');
-  await clickButton(page, /^Select all/);
+  await pressButton(page, /^Select all/);
   await captureMainPage(page, 'surveys-selected');
   await captureDialog(page, 'Reassign', 'surveys-reassign');
   await captureDialog(page, 'Reschedule', 'surveys-reschedule');
@@ -27,25 +28,25 @@ test('bulk changes', async ({ demoAdminPage: page }) => {
 test('new survey', async ({ demoAdminPage: page }) => {
   const dialog = page.getByRole('dialog');
   await openAdminPage(page, '/surveys');
-  await clickButton(page, 'New survey');
-  await clickDialogButton(page, 'Create survey');
+  await pressButton(page, 'New survey');
+  await pressButton(page, 'Create survey');
   await captureDialogError(page, 'new-survey-invalid');
 
   await dialog.getByRole('searchbox').fill('Flat 11');
   await captureText(page, 'Keep typing', 'new-survey-search');
 
   await dialog.getByRole('searchbox').fill('Ollerenshaw');
-  await clickDialogButton(page, /Ollerenshaw/);
+  await pressButton(page, /Ollerenshaw/);
   await dialog.getByRole('combobox', { name: 'Surveyor' }).selectOption({ index: 1 });
-  await clickDialogButton(page, 'Open calendar');
+  await pressButton(page, 'Open calendar');
   await captureMainPage(page, 'calendar');
 
-  await clickDialogButton(page, /day 15 /);
+  await pressButton(page, /day 15 /);
   await page.route('**/surveys', (route) => route.abort());
-  await clickDialogButton(page, 'Create survey');
+  await pressButton(page, 'Create survey');
   await captureDialogError(page, 'new-survey-error');
 
   await stallRequests(page, '**/surveys');
-  await clickDialogButton(page, 'Create survey');
+  await pressButton(page, 'Create survey');
   await captureView(page, 'new-survey-saving');
 });

@@ -1,4 +1,5 @@
-import { clickButton, clickDialogButton, openAdminPage } from '../../support/adminActions';
+import { openAdminPage } from '../../support/adminActions';
+import { pressButton } from '../../support/controls';
 import { test } from '../fixtures';
 import {
   captureDialog,
@@ -22,14 +23,14 @@ test('users', async ({ demoAdminPage: page }) => {
   await captureDialog(page, 'Sign out', 'sign-out');
 
   for (const [name, itemName] of Object.entries(DIALOG_MENU_ITEMS)) {
-    await clickButton(page, MENU_BUTTON_NAME);
+    await pressButton(page, MENU_BUTTON_NAME);
     await page.getByRole('menuitem', { name: itemName }).click();
     await captureView(page, name);
-    await clickDialogButton(page, 'Cancel');
+    await pressButton(page, 'Cancel');
   }
 
-  await clickButton(page, 'Invite user');
-  await clickDialogButton(page, 'Send invitation');
+  await pressButton(page, 'Invite user');
+  await pressButton(page, 'Send invitation');
   await captureDialogError(page, 'user-invite-invalid');
 });
 
