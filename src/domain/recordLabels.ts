@@ -1,23 +1,16 @@
 import type { PhotoRecord, ReferenceData, SurveyDetail } from '@/api';
 
 import { getElementLabel, getHazardLabel } from './labels';
-import { findRecord, type SurveyRecord } from './surveyRecords';
+import { findParent } from './recordParents';
+import type { SurveyRecord } from './surveyRecords';
 
-const PARENT_ENTITIES = {
-  element: 'element_finding',
-  damp: 'damp_finding',
-  hazard: 'hazard',
-  repair: 'repair_line',
-  no_access: 'no_access_visit',
-} as const;
-
-function getPhotoLabel(survey: SurveyDetail, photo: PhotoRecord, data: ReferenceData): string {
-  const { parentType, parentId } = photo;
-  const parent =
-    parentType !== 'survey' &&
-    parentId &&
-    findRecord(survey, PARENT_ENTITIES[parentType], parentId);
-  return parent ? `${getRecordLabel(survey, parent, data)} photo` : 'Survey photo';
+function getPhotoLabel(
+  survey: SurveyDetail,
+  photo: PhotoRecord,
+  referenceData: ReferenceData,
+): string {
+  const parent = findParent(survey, photo);
+  return parent ? `${getRecordLabel(survey, parent, referenceData)} photo` : 'Survey photo';
 }
 
 /** Names a record in the surveyor's words: "Kitchen", "Bedroom 2 photo", "Repair D41010". */

@@ -1,5 +1,7 @@
 import type { PhotoParentType, SurveyDetail } from '@/api';
 
+import type { SurveyRecord } from './surveyRecords';
+
 type ParentRecords = Pick<
   SurveyDetail,
   'elementFindings' | 'dampFindings' | 'hazards' | 'repairLines' | 'noAccessVisits'
@@ -25,13 +27,17 @@ export function filterByParent<Child extends ChildRecord>(
   return records.filter((record) => record.parentId === parentId);
 }
 
-/** A record whose parent is missing or deleted belongs to the survey itself. */
-export function isSurveyLevel(
+export function findParent(
   survey: ParentRecords,
   { parentType, parentId }: ChildRecord,
-): boolean {
+): SurveyRecord | undefined {
   if (parentType === null || parentType === 'survey') {
-    return true;
+    return undefined;
   }
-  return !survey[PARENT_LIST_NAMES[parentType]].some(({ id }) => id === parentId);
+  return survey[PARENT_LIST_NAMES[parentType]].find(({ id }) => id === parentId);
+}
+
+/** A record whose parent is missing or deleted belongs to the survey itself. */
+export function isSurveyLevel(survey: ParentRecords, record: ChildRecord): boolean {
+  return findParent(survey, record) === undefined;
 }
