@@ -14,7 +14,7 @@ const RECOVERY_ROUND_COUNT = 3;
 
 type Step = (state: SimulationState, device: TestDevice) => Promise<unknown>;
 
-/** Runs `action` after the server has answered and before the device hears of it. */
+/** Runs `action` after the server has answered and before the device receives the response. */
 function interleaveAction(action: () => unknown): NetworkFault {
   return async (request, forward) => {
     const response = await forward(request);
@@ -46,7 +46,7 @@ async function syncWithFaults(state: SimulationState, device: TestDevice) {
     restart ??= device.restartApp();
   };
 
-  // Concurrent uploads take turns, so a seed draws its faults in a fixed order.
+  // Concurrent uploads are serialized, so a seed draws its faults in a fixed order.
   let lastExchange: Promise<unknown> = Promise.resolve();
   device.network.faults.set('/', (request, forward) => {
     const exchange = lastExchange.then(() =>

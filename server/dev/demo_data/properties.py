@@ -45,7 +45,7 @@ class PropertyFields:
 
 
 def generate_properties(random: RandomSource) -> Iterator[PropertyFields]:
-    """Yield properties without end, a street or block of one type and age at a time."""
+    """Yield properties indefinitely, a street or block of one type and age at a time."""
     while True:
         property_type = random.choose_weighted(PROPERTY_TYPE_WEIGHTS)
         build_year = random.randint(*random.choose_weighted(BUILD_PERIOD_WEIGHTS))

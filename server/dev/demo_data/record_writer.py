@@ -37,7 +37,7 @@ SURVEY_PARENT = Parent(PhotoParentType.SURVEY, None)
 
 @dataclass
 class RecordWriter:
-    """Adds one survey's records to `rows`, each a little later than the last."""
+    """Adds one survey's records to `rows`, in increasing recorded_at order."""
 
     random: RandomSource
     rows: RowBuffer

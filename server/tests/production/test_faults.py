@@ -1,4 +1,4 @@
-"""Faults injected into real worker processes. Service must resume with no restart by hand."""
+"""Faults injected into real worker processes. Service must resume without a manual restart."""
 
 import asyncio
 import os

@@ -1,5 +1,3 @@
-"""Requests that the hazard case tests share."""
-
 from tests.support.sync_ops import build_record_op
 
 

@@ -6,7 +6,7 @@ import { updateRecord } from '@/services/survey-records/recordWrites';
 import { editSurvey } from '@/services/survey-records/surveyTransaction';
 import type { DeviceStorage } from '@/services/surveyor/deviceStorage';
 
-// A later position may describe somewhere else.
+// The device may have moved before a later position arrives.
 const MAX_POSITION_DELAY_MS = 60_000;
 
 export interface NewPhoto {

@@ -34,7 +34,7 @@ async function listUploadableFiles(connection: SqlConnection): Promise<PhotoFile
       .map((op) => op.entityId);
     uploadableFiles.push(...files.filter(({ photoId }) => !blockedIds.includes(photoId)));
   }
-  // A file that always fails must not hold up the others.
+  // A file that always fails must not block the others.
   return uploadableFiles.sort((first, second) => first.attempts - second.attempts);
 }
 

@@ -12,7 +12,7 @@ import type { LocalSurveySummary } from '@/domain/localSurvey';
 import { listLocalSurveys } from '@/services/survey-records/surveyQueries';
 import type { DeviceStorage } from '@/services/surveyor/deviceStorage';
 
-/** Each file goes before its row, so an interruption leaves no untracked file. */
+/** Deletes each file before its row, so an interruption leaves no untracked file. */
 export async function removePhotoFiles(
   storage: DeviceStorage,
   connection: SqlConnection,
