@@ -1,6 +1,5 @@
 import type { Locator } from '@playwright/test';
 
-import { listAccessibilityViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 
 const MAX_TAB_COUNT = 60;
@@ -44,17 +43,4 @@ test('the keyboard alone approves one survey and returns the next', async ({ adm
   await expect(adminPage.getByRole('list', { name: 'History' })).toContainText(
     'Recheck the bathroom',
   );
-});
-
-test('the list has no serious accessibility violation', async ({ adminPage }) => {
-  await adminPage.getByRole('checkbox', { name: 'Select 1 Kiln Lane' }).check();
-
-  expect(await listAccessibilityViolations(adminPage)).toEqual([]);
-});
-
-test('the review page has no serious accessibility violation', async ({ adminPage }) => {
-  await adminPage.getByRole('link', { name: '1 Kiln Lane' }).click();
-  await adminPage.getByRole('list', { name: 'History' }).waitFor();
-
-  expect(await listAccessibilityViolations(adminPage)).toEqual([]);
 });

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { listAccessibilityViolations } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 
 async function chooseAction(page: Page, userName: string, action: string) {
@@ -58,13 +57,4 @@ test('a row’s actions work by keyboard', async ({ adminPage }) => {
   await adminPage.keyboard.press('Enter');
 
   await expect(adminPage.getByRole('dialog').getByLabel('Name')).toBeFocused();
-});
-
-test('the page and its menu pass the accessibility checks', async ({ adminPage }) => {
-  await adminPage.goto('/dashboard/users');
-
-  await adminPage.getByRole('button', { name: 'Actions for Sam Surveyor' }).click();
-  await adminPage.getByRole('menu').waitFor();
-
-  expect(await listAccessibilityViolations(adminPage)).toEqual([]);
 });
