@@ -17,9 +17,10 @@ test('pricing', async ({ demoSurveyorPage: page }) => {
   await pressButton(page, 'D41010');
   await enterText(page, 'Quantity', '1,250');
   await captureScreen(page, 'repair-invalid', 'Check the quantity');
+  await enterText(page, 'Quantity', '3.4');
   await enterText(page, 'Location', 'Kitchen, rear wall');
   await enterText(page, 'Notes', 'Blown plaster under the window.');
-  await enterText(page, 'Quantity', '3.4');
+  await pressTile(page, 'Routine');
   await captureScreen(page, 'repair', '£42.50');
   await enterText(page, 'Quantity', '9999.99');
   await pressTile(page, 'Emergency');

@@ -26,7 +26,7 @@ export async function attachPhoto(page: Page) {
   await pressButton(page, 'Add photo');
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Save photo');
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.getByRole('button', { name: 'photo 1' }).locator('img').waitFor();
 }
 
 export function scrollToText(page: Page, text: string) {

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { listAccessibilityViolations } from './support/accessibility';
-import { enterText, pressButton, pressTab, pressTile, waitForText } from './support/controls';
-import { setDeviceSwitch } from './support/devToolbar';
-import { buildCookieSession, expect, test } from './support/fixtures';
+import { listAccessibilityViolations } from '../support/accessibility';
+import { enterText, pressButton, pressTab, pressTile, waitForText } from '../support/controls';
+import { setDeviceSwitch } from '../support/devToolbar';
+import { buildCookieSession, expect, test } from '../support/fixtures';
 
 /** Audits the page once it shows `text`. The fixtures fail a test on any console error. */
 async function expectAccessible(page: Page, text: string) {
