@@ -8,6 +8,8 @@ import { createDeviceWithSurvey } from '@test/surveyorActions';
 
 import { SurveyorNavigator } from './SurveyorNavigator';
 
+jest.useFakeTimers();
+
 it('opens the surveys on Retry after the database fails to open', async () => {
   const { device, server } = createDeviceWithSurvey();
   jest.spyOn(console, 'warn').mockImplementation(() => {});
