@@ -7,6 +7,8 @@ export interface Column<Item> {
   renderCell: (item: Item) => ReactNode;
   /** The share of the free width. The default is 1. */
   flex?: number;
+  /** The width of the longest word, which would otherwise break in a narrow table. */
+  minWidth?: number;
   /** A fixed width, in place of `flex`. */
   width?: number;
   align?: 'left' | 'right';
@@ -38,9 +40,9 @@ export function findPrimaryColumn<Item>(columns: Column<Item>[]): Column<Item> |
   return columns.find((column) => column.isPrimary) ?? columns[0];
 }
 
-export function getCellStyle<Item>({ flex = 1, width, align }: Column<Item>): ViewStyle {
+export function getCellStyle<Item>({ flex = 1, minWidth, width, align }: Column<Item>): ViewStyle {
   return {
-    ...(width === undefined ? { flex } : { width }),
+    ...(width === undefined ? { flex, minWidth } : { width }),
     alignItems: align === 'right' ? 'flex-end' : 'stretch',
   };
 }

@@ -35,6 +35,7 @@ const COLUMNS: Column<HazardCaseSummary>[] = [
   {
     title: 'Property',
     flex: 2,
+    minWidth: 112,
     renderCell: ({ property }) => <PropertyCell property={property} />,
   },
   { title: 'Kind', width: 116, renderCell: ({ kind }) => <CaseKindBadge kind={kind} /> },

@@ -7,18 +7,25 @@ import { formatDate } from '@/domain/formatting';
 import { PROPERTY_TYPE_LABELS } from '@/domain/labels';
 
 export const PROPERTY_FIELD_COLUMNS: Column<PropertyPreviewValues & { reference: string }>[] = [
-  { title: 'Reference', sortKey: 'reference', flex: 1.2, renderCell: (row) => row.reference },
+  {
+    title: 'Reference',
+    sortKey: 'reference',
+    flex: 1.2,
+    minWidth: 92,
+    renderCell: (row) => row.reference,
+  },
   {
     title: 'Address',
     sortKey: 'address',
-    flex: 2.6,
+    flex: 3,
     isPrimary: true,
     renderCell: (row) => row.address,
   },
-  { title: 'Postcode', sortKey: 'postcode', renderCell: (row) => row.postcode },
+  { title: 'Postcode', sortKey: 'postcode', minWidth: 68, renderCell: (row) => row.postcode },
   {
     title: 'Type',
     sortKey: 'propertyType',
+    minWidth: 76,
     renderCell: (row) => PROPERTY_TYPE_LABELS[row.propertyType],
   },
   {
@@ -50,7 +57,8 @@ export const PROPERTY_COLUMNS: Column<PropertySummary>[] = [
   {
     title: 'Last stock survey',
     sortKey: 'lastStockSurveyAt',
-    width: 148,
+    flex: 1.5,
+    minWidth: 76,
     renderCell: renderLastStockSurvey,
   },
 ];

@@ -55,11 +55,12 @@ function OpenSurveysLink({ user }: CellProps): ReactElement {
 export function buildUserColumns(onAction: (action: UserAction) => void): Column<UserSummary>[] {
   return [
     { title: 'Name', flex: 2.5, sortKey: 'name', renderCell: (user) => <NameCell user={user} /> },
-    { title: 'Role', flex: 1.1, sortKey: 'role', renderCell: ({ role }) => ROLE_LABELS[role] },
+    { title: 'Role', minWidth: 88, sortKey: 'role', renderCell: ({ role }) => ROLE_LABELS[role] },
     { title: 'Status', width: 88, renderCell: (user) => <UserStatusBadge user={user} /> },
     {
       title: 'Open surveys',
       flex: 1.2,
+      minWidth: 60,
       sortKey: 'openSurveyCount',
       renderCell: (user) =>
         user.openSurveyCount > 0 ? (

@@ -42,7 +42,7 @@ function renderRenewal({ finding }: ElementRow): ReactElement | null {
 }
 
 const COLUMNS: Column<ElementRow>[] = [
-  { title: 'Element', flex: 1.25, renderCell: renderElement },
+  { title: 'Element', flex: 1.25, minWidth: 84, renderCell: renderElement },
   {
     title: 'Condition',
     width: 90,
