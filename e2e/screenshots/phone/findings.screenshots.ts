@@ -1,5 +1,5 @@
 import {
-  attachPhoto,
+  attachRoofPhoto,
   captureScreen,
   failDatabase,
   launchApp,
@@ -25,7 +25,7 @@ test('elements', async ({ demoSurveyorPage: page }) => {
   await pressTile(page, '3 Poor');
   await enterText(page, 'Remaining life', '4');
   await enterText(page, 'Notes', 'Pointing eroded, flashing lifted.');
-  await attachPhoto(page);
+  await attachRoofPhoto(page);
   await captureScreen(page, 'elements', 'Saved · 3 of');
 
   await enterText(page, 'Remaining life', '61');

@@ -22,7 +22,12 @@ export async function openSurvey(page: Page, tabName: string, address: string) {
   await waitForText(page, 'Checklist');
 }
 
-export async function attachPhoto(page: Page) {
+export async function attachRoofPhoto(page: Page) {
+  // The fake viewfinder draws its roof scene for a random value from 0.5 to 0.75.
+  await page.evaluate(() => {
+    const getRandomValue = Math.random;
+    Math.random = () => 0.5 + getRandomValue() / 4;
+  });
   await pressButton(page, 'Add photo');
   await pressButton(page, 'Take photo');
   await pressButton(page, 'Save photo');

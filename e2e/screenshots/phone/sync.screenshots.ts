@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { attachPhoto, captureScreen, launchApp, openSurvey } from './steps';
+import { attachRoofPhoto, captureScreen, launchApp, openSurvey } from './steps';
 import { pressButton, pressTab, pressTile } from '../../support/controls';
 import { setDeviceSwitch } from '../../support/devToolbar';
 import { stallRequests, test } from '../fixtures';
@@ -12,7 +12,7 @@ async function recordFindingOffline(page: Page) {
   await openSurvey(page, 'To do', '14 Alder Close');
   await pressButton(page, 'Start');
   await pressTile(page, '3 Poor');
-  await attachPhoto(page);
+  await attachRoofPhoto(page);
   await pressButton(page, /^Back$/);
   await pressButton(page, /^Back$/);
   await pressTab(page, 'Sync');
