@@ -1,11 +1,10 @@
-"""Embeds photos and fonts, because expo-print on iOS loads no external resource."""
+"""Embeds photos, because expo-print on iOS loads no external resource."""
 
 import logging
 from base64 import b64encode
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
-from functools import cache, partial
-from importlib.resources import files
+from functools import partial
 from pathlib import Path
 
 from gable.core.errors import InvalidInputError
@@ -21,16 +20,6 @@ RESIZE_THREAD_COUNT = 4
 logger = logging.getLogger(__name__)
 
 
-def build_data_url(media_type: str, content: bytes) -> str:
-    return f"data:{media_type};base64,{b64encode(content).decode()}"
-
-
-@cache
-def load_font_url(file_name: str) -> str:
-    font_file = files("gable.features.reports") / "fonts" / file_name
-    return build_data_url("font/ttf", font_file.read_bytes())
-
-
 def load_photo_url(photo_directory: Path, remote_key: str) -> str | None:
     """Return a reduced copy of the photo, or None if its file is missing or corrupt."""
     try:
@@ -39,7 +28,7 @@ def load_photo_url(photo_directory: Path, remote_key: str) -> str | None:
     except (OSError, InvalidInputError):
         logger.exception("The file of remote_key %s is unreadable", remote_key)
         return None
-    return build_data_url("image/jpeg", reduced)
+    return f"data:image/jpeg;base64,{b64encode(reduced).decode()}"
 
 
 def load_photo_urls(photo_directory: Path, photos: Sequence[PhotoRecord]) -> dict[str, str | None]:

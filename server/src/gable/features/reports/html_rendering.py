@@ -5,7 +5,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from gable.core.clock import UK_TIME_ZONE, get_current_time, get_uk_date
 from gable.features.reports.content import ReportContent
-from gable.features.reports.data_urls import load_font_url, load_photo_urls
+from gable.features.reports.data_urls import load_photo_urls
 from gable.models.enums import DampSeverity, HazardUrgency, RepairPriority
 from gable.reference_data.hazard_categories import HAZARD_CATEGORY_LABELS
 from gable.reference_data.labels import (
@@ -43,7 +43,6 @@ ENVIRONMENT.filters.update(
     format_unit=format_unit,
 )
 ENVIRONMENT.globals.update(
-    load_font_url=load_font_url,
     DAMP_SEVERITIES=list(DampSeverity),
     GRADE_LABELS=GRADE_LABELS,
     HAZARD_CATEGORY_LABELS=HAZARD_CATEGORY_LABELS,

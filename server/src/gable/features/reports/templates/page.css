@@ -1,13 +1,10 @@
-@font-face { font-family: "Report Sans"; src: url("{{ load_font_url('Roboto-Regular.ttf') }}"); }
-@font-face { font-family: "Report Sans"; src: url("{{ load_font_url('Roboto-Bold.ttf') }}"); font-weight: bold; }
-
 /* HTML escaping does not apply inside a stylesheet, so the address arrives through string-set. */
 h1 { string-set: address content(); }
 
 @page {
   size: A4;
   margin: 16mm 15mm 18mm;
-  font: 7.5pt "Report Sans", sans-serif;
+  font: 7.5pt Roboto, sans-serif;
   color: #657172;
 
   @bottom-left { content: string(address); width: 150mm; }

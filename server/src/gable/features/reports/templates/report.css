@@ -1,6 +1,6 @@
 /* Layout uses fixed tables, which WeasyPrint and the iOS and Android web views all paginate. */
 html {
-  font: 9pt/1.4 "Report Sans", sans-serif;
+  font: 9pt/1.4 Roboto, sans-serif;
   color: #2c3e50;
   overflow-wrap: break-word;
   -webkit-print-color-adjust: exact;
