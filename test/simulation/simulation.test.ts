@@ -10,7 +10,7 @@ import { createSimulationState, type SavedWrite, type SimulationState } from './
 import { listDeviceRecords } from './surveyorActions';
 import { type ServerProcess, startServerProcess } from '../real-server/serverProcess';
 
-const [firstSeed, lastSeed = firstSeed] = (process.env.SIMULATION_SEEDS ?? '1-4')
+const [firstSeed, lastSeed = firstSeed] = (process.env.SIMULATION_SEEDS ?? '1-10')
   .split('-')
   .map(Number);
 const SEEDS = Array.from({ length: lastSeed - firstSeed + 1 }, (_, index) => firstSeed + index);
