@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { RenewalForecast, RenewalYear } from '@/api';
 import { Row } from '@/components/ui/Stack';
@@ -27,34 +28,41 @@ export function ForecastTotals({ forecast, measure }: ForecastTotalsProps): Reac
 
   return (
     <Row wrap gap="lg" align="stretch">
-      <StatCard
-        label="Due this year"
-        value={formatSum(years.slice(0, 1))}
-        caption="Includes overdue renewals"
-        icon="calendar-alert"
-        tone="warning"
-      />
-      <StatCard
-        label="Five years"
-        value={formatSum(nearTermYears)}
-        caption={`Renewals up to ${nearTermYears.at(-1)?.year}`}
-        icon="calendar-range"
-        tone="primary"
-      />
-      <StatCard
-        label="30 years"
-        value={formatSum(years)}
-        caption={`Renewals in ${formatCount(coverage.gradedCount, 'home')}`}
-        icon="chart-timeline-variant"
-        tone="success"
-      />
-      <StatCard
-        label="Estimated"
-        value={formatPercent(measure.getEstimatedValue(total), measure.getValue(total))}
-        caption="Dated from the grade alone"
-        icon="approximately-equal"
-        tone="neutral"
-      />
+      <Row wrap gap="lg" align="stretch" style={styles.pair}>
+        <StatCard
+          label="Due this year"
+          value={formatSum(years.slice(0, 1))}
+          caption="Includes overdue renewals"
+          icon="calendar-alert"
+          tone="warning"
+        />
+        <StatCard
+          label="Five years"
+          value={formatSum(nearTermYears)}
+          caption={`Renewals up to ${nearTermYears.at(-1)?.year}`}
+          icon="calendar-range"
+          tone="primary"
+        />
+      </Row>
+      <Row wrap gap="lg" align="stretch" style={styles.pair}>
+        <StatCard
+          label="30 years"
+          value={formatSum(years)}
+          caption={`Renewals in ${formatCount(coverage.gradedCount, 'home')}`}
+          icon="chart-timeline-variant"
+          tone="success"
+        />
+        <StatCard
+          label="Estimated"
+          value={formatPercent(measure.getEstimatedValue(total), measure.getValue(total))}
+          caption="Dated from the grade alone"
+          icon="approximately-equal"
+          tone="neutral"
+        />
+      </Row>
     </Row>
   );
 }
+
+// The cards wrap in pairs, before a figure has to break.
+const styles = StyleSheet.create({ pair: { flexGrow: 1, flexShrink: 1, flexBasis: 380 } });

@@ -54,7 +54,7 @@ function OpenSurveysLink({ user }: CellProps): ReactElement {
 
 export function buildUserColumns(onAction: (action: UserAction) => void): Column<UserSummary>[] {
   return [
-    { title: 'Name', flex: 2.5, sortKey: 'name', renderCell: (user) => <NameCell user={user} /> },
+    { title: 'Name', flex: 3, sortKey: 'name', renderCell: (user) => <NameCell user={user} /> },
     { title: 'Role', minWidth: 88, sortKey: 'role', renderCell: ({ role }) => ROLE_LABELS[role] },
     { title: 'Status', width: 88, renderCell: (user) => <UserStatusBadge user={user} /> },
     {
