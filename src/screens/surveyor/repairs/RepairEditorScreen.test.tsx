@@ -62,6 +62,15 @@ it('refuses an invalid quantity and keeps the saved one', async () => {
   await expectStored({ repairLines: [{ quantity: '3.4' }] });
 });
 
+it('empties the focused quantity for typing, and keeps its value until a digit is typed', async () => {
+  await renderNewRepair();
+
+  fireEvent(screen.getByDisplayValue('1'), 'focus');
+
+  expect(screen.getByPlaceholderText('1')).toHaveDisplayValue('');
+  expect(screen.getByText('1 m² × £12.50')).toBeVisible();
+});
+
 it('lists recently used items before anything is typed', async () => {
   await renderSavedRepair();
 

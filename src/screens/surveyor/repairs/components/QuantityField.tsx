@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -23,6 +23,9 @@ export function QuantityField({ control, unit, disabled }: QuantityFieldProps): 
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'quantity' });
+  // Typing replaces the quantity. selectTextOnFocus can select again after the first digit on
+  // Android, which would turn 12 into 2.
+  const [isAwaitingInput, setIsAwaitingInput] = useState(false);
   const lowerQuantity = stepQuantity(value, -1);
   const higherQuantity = stepQuantity(value, 1);
 
@@ -41,13 +44,20 @@ export function QuantityField({ control, unit, disabled }: QuantityFieldProps): 
           label="Quantity"
           isLabelHidden
           allowsDecimal
-          selectTextOnFocus
           suffix={formatUnit(unit)}
-          value={value}
+          value={isAwaitingInput ? '' : value}
+          placeholder={value}
           isInvalid={fieldState.invalid}
           disabled={disabled}
-          onChangeText={onChange}
-          onBlur={onBlur}
+          onFocus={() => setIsAwaitingInput(!fieldState.invalid)}
+          onChangeText={(text) => {
+            setIsAwaitingInput(false);
+            onChange(text);
+          }}
+          onBlur={() => {
+            setIsAwaitingInput(false);
+            onBlur();
+          }}
           style={styles.field}
           contentStyle={styles.input}
         />
