@@ -1,6 +1,5 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-
 import type { BulkChangeResult, SurveySelection } from '@/api';
 import { formatCount } from '@/domain/formatting';
 import { useSnackbar } from '@/hooks/useSnackbar';

@@ -7,7 +7,6 @@ import { SURVEY_STATUS_LABELS } from '@/domain/labels';
 import type { FilterProps } from './surveyFilters';
 import { OPEN_STATUSES } from '../../surveyStates';
 
-
 type StatusChoice = Pick<FilterProps['filters'], 'status' | 'cancelled'> & { label: string };
 
 const CHOICES: StatusChoice[] = [

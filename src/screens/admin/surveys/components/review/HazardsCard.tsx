@@ -6,7 +6,6 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getHazardLabel, HAZARD_LIKELIHOOD_LABELS } from '@/domain/labels';
 
-
 import { EmptyCard } from './EmptyCard';
 import { renderRecordPhotos } from './evidenceColumns';
 import { RecordedCaption } from './RecordedCaption';

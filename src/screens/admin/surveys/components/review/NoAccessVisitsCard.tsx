@@ -9,7 +9,6 @@ import { NO_ACCESS_REASON_LABELS } from '@/domain/labels';
 import { buildEvidenceColumns } from './evidenceColumns';
 import { useReview } from '../../hooks/useReview';
 
-
 export function NoAccessVisitsCard(): ReactElement | null {
   const review = useReview();
   const { noAccessVisits } = review.survey;
