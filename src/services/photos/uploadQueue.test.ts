@@ -1,3 +1,4 @@
+import { deleteRecord } from '@/services/survey-records/recordWrites';
 import { buildJpegBytes } from '@test/fakePhotoFileStore';
 import { setUpDevice } from '@test/setUpDevice';
 import { dropRequest } from '@test/testNetwork';
@@ -43,6 +44,20 @@ it('stays pending and keeps the file when records sync and photos do not', async
 
   expect((await device.getSurvey(surveyId)).syncState).toBe('pending');
   expect(device.photoFiles.size).toBe(1);
+});
+
+it('uploads a photo whose deletion the server rejected', async () => {
+  const { server, device, surveyId } = await setUpDevice();
+  const id = await device.addPhoto(surveyId);
+  device.network.faults.set('/photos', dropRequest);
+  await device.runSync();
+  await deleteRecord(device.storage, { entity: 'photo', surveyId, id });
+  server.changeStatus(surveyId, 'completed');
+  device.network.faults.clear();
+
+  await device.runSync();
+
+  expect(server.getSurvey(surveyId).photos).toMatchObject([{ remoteKey: id }]);
 });
 
 it('fails only the photo whose file is missing, and asks for a retake', async () => {
