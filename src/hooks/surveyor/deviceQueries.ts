@@ -27,7 +27,11 @@ function useDeviceQuery<Result>(
   const { storage } = useSurveyorServices();
   return useQuery({
     queryKey: [DEVICE_QUERY_KEY, storage.userId, ...key],
-    queryFn: () => storage.database.runQuery(readResult),
+    // A read that a later change has cancelled must not delay the reads queued behind it.
+    queryFn: ({ signal }) =>
+      storage.database.runQuery((connection) =>
+        signal.aborted ? Promise.reject(signal.reason) : readResult(connection),
+      ),
     // The default mode pauses while the device is offline.
     networkMode: 'always',
     staleTime: Infinity,
