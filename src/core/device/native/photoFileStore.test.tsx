@@ -1,4 +1,4 @@
-import { File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import { compressImage } from '@/core/device/imageCompression';
 
@@ -32,6 +32,24 @@ it('moves a photo to the document directory under a relative localUri', async ()
   expect(await store.getDisplayUri(localUri)).toBe(
     `${Paths.document.uri}photos/user-1/photo-1.jpg`,
   );
+});
+
+it('keeps a photo when the cache directory is emptied', async () => {
+  const { store, localUri } = await savePhoto();
+
+  Paths.cache.list().forEach((entry) => entry.delete());
+
+  expect(await store.getByteCount(localUri)).toBe('JPEG bytes'.length);
+});
+
+it('finds a photo after the document directory has moved', async () => {
+  const { localUri } = await savePhoto();
+  const newDirectory = new Directory(Paths.cache, 'new-container');
+  newDirectory.create();
+  await new Directory(Paths.document, 'photos').move(newDirectory);
+  jest.spyOn(Paths, 'document', 'get').mockReturnValueOnce(newDirectory);
+
+  expect(await createPhotoFileStore('user-1').getDisplayUri(localUri)).toContain('new-container');
 });
 
 it("does not find another user's photo", async () => {
