@@ -54,6 +54,17 @@ export async function markPhotoUploaded(connection: SqlConnection, photoId: stri
   ]);
 }
 
+export async function requeueRejectedUploads(
+  connection: SqlConnection,
+  photoIds: string[],
+): Promise<void> {
+  await connection.runAsync(
+    `UPDATE photo_files SET state = 'queued', attempts = 0, last_error = NULL
+     WHERE state = 'rejected' AND photo_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(photoIds)],
+  );
+}
+
 export async function recordFailedUpload(
   connection: SqlConnection,
   attempt: FailedAttempt,

@@ -1,7 +1,7 @@
-import { deleteRecord } from '@/services/survey-records/recordWrites';
+import { deleteRecord, updateRecord } from '@/services/survey-records/recordWrites';
 import { buildJpegBytes } from '@test/fakePhotoFileStore';
 import { setUpDevice } from '@test/setUpDevice';
-import { dropRequest } from '@test/testNetwork';
+import { dropRequest, dropResponse } from '@test/testNetwork';
 
 it('uploads the bytes of a photo', async () => {
   const { server, device, surveyId } = await setUpDevice();
@@ -56,6 +56,32 @@ it('uploads a photo whose deletion the server rejected', async () => {
   device.network.faults.clear();
 
   await device.runSync();
+
+  expect(server.getSurvey(surveyId).photos).toMatchObject([{ remoteKey: id }]);
+});
+
+it('uploads a photo whose record arrived unacknowledged before a reassignment', async () => {
+  const { server, device, surveyId } = await setUpDevice();
+  const id = await device.addPhoto(surveyId);
+  device.network.faults.set('/', dropResponse);
+  await device.runSync();
+  await updateRecord(device.storage, { entity: 'photo', surveyId, id }, { caption: 'Edited' });
+  server.updateSurvey(surveyId, { surveyorId: device.storage.generateId() });
+  device.network.faults.clear();
+
+  await device.runSync();
+
+  expect(server.getSurvey(surveyId).photos).toMatchObject([{ remoteKey: id }]);
+});
+
+it('uploads a photo without a retry once its survey is assigned back', async () => {
+  const { server, device, surveyId } = await setUpDevice();
+  const id = await device.addPhoto(surveyId);
+  server.updateSurvey(surveyId, { surveyorId: device.storage.generateId() });
+  await device.runSync();
+  server.updateSurvey(surveyId, { surveyorId: server.user.id });
+
+  await device.runSync('scheduled');
 
   expect(server.getSurvey(surveyId).photos).toMatchObject([{ remoteKey: id }]);
 });

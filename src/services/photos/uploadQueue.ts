@@ -25,7 +25,7 @@ interface UploadOptions {
 
 /**
  * Omits a file whose record has yet to reach the server, or is being deleted. After a rejected
- * delete the record remains on the server, where it blocks approval until its bytes arrive.
+ * op the server may hold an earlier version, which blocks approval until its bytes arrive.
  */
 async function listUploadableFiles(connection: SqlConnection): Promise<PhotoFile[]> {
   const filesBySurvey = groupBy(await selectPendingPhotoFiles(connection), (file) => file.surveyId);
@@ -33,11 +33,8 @@ async function listUploadableFiles(connection: SqlConnection): Promise<PhotoFile
   for (const [surveyId, files] of filesBySurvey) {
     const { serverCopy } = await requireSurvey(connection, surveyId);
     const blockedIds = (await selectSurveyOps(connection, surveyId))
-      .filter(
-        (op) =>
-          (op.op === 'delete' && op.state !== 'rejected') ||
-          !findRecord(serverCopy, 'photo', op.entityId),
-      )
+      .filter((op) => op.state !== 'rejected')
+      .filter((op) => op.op === 'delete' || !findRecord(serverCopy, 'photo', op.entityId))
       .map((op) => op.entityId);
     uploadableFiles.push(...files.filter(({ photoId }) => !blockedIds.includes(photoId)));
   }

@@ -1,5 +1,6 @@
 import type { OpResult, SurveyDetail } from '@/api';
 import { deleteOps, recordFailedOps, selectSurveyOps } from '@/core/database/opQueue';
+import { requeueRejectedUploads } from '@/core/database/photoFileTable';
 import type { SqlConnection } from '@/core/database/sqlConnection';
 import { selectSurvey, updateConflictNotice, upsertServerCopy } from '@/core/database/surveyTable';
 import { groupBy } from '@/domain/groupBy';
@@ -31,6 +32,11 @@ async function storeSurveyResults(
   const newerOps = appliedOps.filter((op) => isNewerThanServerCopy(op, serverCopy));
   const conflict = answers.find(({ result }) => result.outcome === 'conflict')?.result;
   await deleteOps(connection, appliedOps);
+  // The server refuses a photo's bytes until it has the record.
+  await requeueRejectedUploads(
+    connection,
+    appliedOps.map((op) => op.entityId),
+  );
   await upsertServerCopy(connection, {
     ...applyOps(serverCopy, newerOps),
     ...conflict?.currentSurvey,
