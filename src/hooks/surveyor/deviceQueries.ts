@@ -25,7 +25,7 @@ function useDeviceQuery<Result>(
   options?: { placeholderData: typeof keepPreviousData },
 ): UseQueryResult<Result> {
   const { storage } = useSurveyorServices();
-  return useQuery({
+  return useQuery<Result>({
     queryKey: [DEVICE_QUERY_KEY, storage.userId, ...key],
     // A read that a later change has cancelled must not delay the reads queued behind it.
     queryFn: ({ signal }) =>
