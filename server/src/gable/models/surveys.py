@@ -22,6 +22,7 @@ class Survey(Base):
     __table_args__ = (
         Index(None, "surveyor_id", "change_sequence"),
         Index(None, "org_id", "status", "completed_at"),
+        Index(None, "org_id", "status", "id"),
         Index(None, "org_id", "created_at"),
         Index(None, "surveyor_id", "created_at"),
         # Deduplication keeps this index small, and counts use an index-only scan of it.

@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.core.errors import NotFoundError
+from gable.core.paging import SortKey, load_page
 from gable.core.queries import count_rows
 from gable.features.properties.filters import build_property_conditions
 from gable.features.properties.schemas import PropertyDetail, PropertyListQuery, PropertySurvey
@@ -31,20 +32,18 @@ async def list_properties(
 ) -> Page[PropertySummary]:
     conditions = build_property_conditions(org_id=org_id, property_filter=query)
     column = SORT_COLUMNS[query.sort]
-    order = column.asc() if query.direction == "asc" else column.desc()
-    if column.nullable:
-        # NULL sorts as the lowest value, so "never surveyed" precedes the oldest survey.
-        order = order.nulls_first() if query.direction == "asc" else order.nulls_last()
-    properties = await session.scalars(
-        select(Property)
-        .where(*conditions)
-        .order_by(order, Property.reference)
-        .offset(query.offset)
-        .limit(query.page_size)
+    # NULL sorts as the lowest value, so "never surveyed" precedes the oldest survey.
+    sort_key = SortKey(column, query.direction == "desc", is_null_lowest=column.nullable)
+    total_count = await count_rows(session, Property, *conditions)
+    properties = await load_page(
+        session,
+        select(Property).where(*conditions),
+        [sort_key, SortKey(Property.reference)],
+        offset=query.offset,
+        page_size=query.page_size,
+        total_count=total_count,
     )
-    return Page[PropertySummary](
-        items=properties.all(), total_count=await count_rows(session, Property, *conditions)
-    )
+    return Page[PropertySummary](items=properties, total_count=total_count)
 
 
 async def get_property(

@@ -6,6 +6,7 @@ from sqlalchemy import Select, SQLColumnExpression, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
+from gable.core.paging import SortKey, load_page
 from gable.core.queries import match_any_id
 from gable.features.surveys.counting import count_surveys_by_status
 from gable.features.surveys.filters import build_rejected_records_condition, build_survey_conditions
@@ -31,28 +32,34 @@ SORT_COLUMNS: dict[SurveySortKey, SQLColumnExpression[Any]] = {
 async def list_surveys(
     session: AsyncSession, *, caller: Caller, query: SurveyListQuery
 ) -> Page[SurveyListItem]:
-    conditions = build_survey_conditions(caller, query)
-    # Ids alone are small enough for PostgreSQL to sort in memory.
-    survey_ids = await session.scalars(
-        select_sorted_ids(query).where(*conditions).offset(query.offset).limit(query.page_size)
-    )
     counts = await count_surveys_by_status(session, caller=caller, survey_filter=query)
-    return Page(items=await load_list_items(session, survey_ids.all()), total_count=counts.total())
+    # Ids alone are small enough for PostgreSQL to sort in memory.
+    survey_ids = await load_page(
+        session,
+        select_sortable_ids(query.sort).where(*build_survey_conditions(caller, query)),
+        build_sort_keys(query),
+        offset=query.offset,
+        page_size=query.page_size,
+        total_count=counts.total(),
+    )
+    return Page(items=await load_list_items(session, survey_ids), total_count=counts.total())
 
 
-def select_sorted_ids(query: SurveyListQuery) -> Select[UUID]:
-    sort_column = SORT_COLUMNS[query.sort]
-    ordering = sort_column.desc() if query.direction == "desc" else sort_column.asc()
-    statement = select(Survey.id)
-    match query.sort:
+def select_sortable_ids(sort: SurveySortKey) -> Select[UUID]:
+    match sort:
         case "address":
             # The org_id condition lets PostgreSQL read the address index in order.
-            statement = statement.join(Property).where(Property.org_id == Survey.org_id)
+            return select(Survey.id).join(Property).where(Property.org_id == Survey.org_id)
         case "surveyor":
-            statement = statement.join(User)
-        case "dueDate" | "completedAt":
-            ordering = ordering.nulls_last()
-    return statement.order_by(ordering, Survey.id)
+            return select(Survey.id).join(User)
+    return select(Survey.id)
+
+
+def build_sort_keys(query: SurveyListQuery) -> list[SortKey]:
+    is_descending = query.direction == "desc"
+    # A missing date comes last in both directions.
+    is_null_lowest = is_descending and query.sort in ("dueDate", "completedAt")
+    return [SortKey(SORT_COLUMNS[query.sort], is_descending, is_null_lowest), SortKey(Survey.id)]
 
 
 async def load_list_items(
