@@ -11,6 +11,9 @@ LOCAL_ORIGIN_PATTERN = (
     r"http://(localhost|(127|10|192\.168|172\.(1[6-9]|2[0-9]|3[01]))(\.[0-9]+)+)(:[0-9]+)?"
 )
 
+# Node reuses an idle socket for 5 seconds, which races with Uvicorn's default of 5.
+KEEP_ALIVE_TIMEOUT_SECONDS = 120
+
 
 def create_dev_app(settings: Settings) -> ASGIApp:
     inbox = DevInbox()

@@ -1,4 +1,4 @@
-"""The server's dev entry point: `python -m dev --help`."""
+"""Prepares a database and settings for development, and serves the API on them."""
 
 import asyncio
 import secrets
@@ -13,7 +13,7 @@ import typer
 import uvicorn
 from sqlalchemy import select
 
-from dev.app import create_dev_app
+from dev.app import KEEP_ALIVE_TIMEOUT_SECONDS, create_dev_app
 from dev.databases import (
     build_temporary_database_url,
     create_missing_database,
@@ -104,10 +104,5 @@ def run_dev_server(
             port=port,
             log_level="warning",
             timeout_graceful_shutdown=2,
-            # Node reuses an idle socket for 5 seconds, which races with the default of 5.
-            timeout_keep_alive=120,
+            timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         )
-
-
-if __name__ == "__main__":
-    typer.run(run_dev_server)
