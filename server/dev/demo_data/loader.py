@@ -13,7 +13,7 @@ from dev.demo_data.batch import PropertyBatch
 from dev.demo_data.demo_schedule import plan_demo_schedule
 from dev.demo_data.hazard_cases import open_hazard_cases, record_case_progress
 from dev.demo_data.organisation import DemoOrganisation, create_organisation
-from dev.demo_data.photos.photo_files import write_photo_files
+from dev.demo_data.photos.photo_files import render_all_scenes, write_photo_files
 from dev.demo_data.properties import PropertyFields, generate_properties
 from dev.demo_data.random_source import RandomSource
 from dev.demo_data.survey_plans import (
@@ -46,16 +46,19 @@ async def load_demo_data(
     With no `photo_directory`, photos have rows and no files.
     """
     random = RandomSource(seed)
-    async with session_factory.begin() as session:
+    async with session_factory.begin() as session, asyncio.TaskGroup() as tasks:
+        if photo_directory is not None:
+            tasks.create_task(to_thread.run_sync(render_all_scenes))
         await enable_plan_reuse(session)
         surveyor_count = max(property_count // PROPERTIES_PER_SURVEYOR, 2)
         organisation = await create_organisation(session, random, surveyor_count=surveyor_count)
         batches = generate_batches(random, organisation, property_count)
         scenes_by_remote_key = await insert_batches(session, batches)
-        async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(insert_derived_rows(session, organisation))
-            if photo_directory is not None:
-                await to_thread.run_sync(write_photo_files, photo_directory, scenes_by_remote_key)
+        if photo_directory is not None:
+            tasks.create_task(
+                to_thread.run_sync(write_photo_files, photo_directory, scenes_by_remote_key)
+            )
+        await insert_derived_rows(session, organisation)
 
 
 def plan_properties(

@@ -56,6 +56,11 @@ def render_scene(scene: str) -> dict[PhotoSize, bytes]:
     return {"full": jpeg_bytes, "thumbnail": resize_jpeg(jpeg_bytes, long_edge=THUMBNAIL_LONG_EDGE)}
 
 
+def render_all_scenes() -> None:
+    for scene in SCENES:
+        render_scene(scene)
+
+
 def write_photo_files(photo_directory: Path, scenes_by_remote_key: Mapping[str, str]) -> None:
     """Write each scene once, and hard-link it for every other key."""
     first_paths: dict[tuple[str, PhotoSize], Path] = {}
