@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from gable.core.database import create_database_engine, create_session_factory
+from gable.core.garbage_collection import reduce_collection_frequency
 from gable.core.settings import ProductionSettings, Settings
 from gable.features.auth.code_mail import CodeMailer
 from gable.features.events.broker import UpdateBroker
@@ -34,6 +35,7 @@ def create_app(settings: Settings, mail_sender: MailSender) -> FastAPI:
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         # Otherwise each full collection scans every imported object, which takes over 100 ms.
         gc.freeze()
+        reduce_collection_frequency()
         async with (
             run_scheduler(scheduler),
             listen_for_updates(settings.database_url, update_broker),

@@ -10,7 +10,7 @@ from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.change_tracking.cursor_reset import advance_change_sequences
-from gable.core.database import CONNECTION_ERRORS, open_session_factory
+from gable.core.database import CONNECTION_ERRORS, run_transaction
 from gable.core.errors import ApiError
 from gable.core.logging import LOGGING_CONFIG
 from gable.core.settings import DatabaseSettings, ProductionSettings, Settings
@@ -74,15 +74,11 @@ def check_schema(database_url: str) -> None:
             )
 
 
-def run_transaction(operation: Callable[[AsyncSession], Awaitable[object]]) -> None:
-    async def run_operation() -> None:
-        async with open_session_factory(database_url) as factory, factory.begin() as session:
-            await operation(session)
-
+def run_database_command(operation: Callable[[AsyncSession], Awaitable[object]]) -> None:
     database_url = load_settings(DatabaseSettings).database_url
     check_schema(database_url)
     try:
-        asyncio.run(run_operation())
+        run_transaction(database_url, operation)
     except ApiError as error:
         raise SystemExit(error.message) from None
 
@@ -112,14 +108,14 @@ def add_organisation(
 ) -> None:
     """Create an organisation and its first administrator."""
     admin = UserInvitation(email=admin_email, display_name=admin_name, role=Role.ADMIN)
-    run_transaction(lambda session: create_organisation(session, name=name, admin=admin))
+    run_database_command(lambda session: create_organisation(session, name=name, admin=admin))
     typer.echo(f"Created {name}. {admin_email} can now sign in.")
 
 
 @cli.command("reset-sync-cursors")
 def reset_sync_cursors() -> None:
     """Make every device download its surveys again. Run it after a restore, before serving."""
-    run_transaction(advance_change_sequences)
+    run_database_command(advance_change_sequences)
     typer.echo("Every device will download its surveys at its next sync.")
 
 

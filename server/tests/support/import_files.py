@@ -35,7 +35,8 @@ def parse_rate_lines(*lines, **source_options):
 
 
 def parse_property_lines(*lines):
-    return parse_properties(ImportSource(build_csv(*lines)))
+    report, properties = parse_properties(ImportSource(build_csv(*lines)))
+    return report, list(properties)
 
 
 def list_messages(row_messages):

@@ -55,7 +55,7 @@ def map_cells(cells: Sequence[Cell], column_indexes: dict[str, list[int]]) -> di
             value = cells[indexes[0]]
         else:
             value = ", ".join([str(cells[index]) for index in indexes])
-        values[field_name] = clean_text(value) if isinstance(value, str) else value
+        values[field_name] = clean_text(value) if value and isinstance(value, str) else value
     return values
 
 

@@ -1,6 +1,6 @@
 """The steps that every import shares: read, find the header, map columns, validate rows."""
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from decimal import Decimal
 from typing import TypeVar
 
@@ -43,13 +43,12 @@ def validate_rows(
     *,
     identifier_field: ImportField,
     parse_row: Callable[[Row, str, list[str]], ItemT],
-) -> list[ItemT]:
-    """Return the item of each valid row, and record the other rows in `report`.
+) -> Iterator[ItemT]:
+    """Yield the item of each valid row, and record the other rows in `report`.
 
     `parse_row` takes a row, its identifier and a list to append warnings to. It raises RowError.
     """
     label = identifier_field.label
-    items = []
     line_numbers_by_key: dict[str, int] = {}
     has_numeric_identifier = False
     for row in rows:
@@ -63,7 +62,7 @@ def validate_rows(
             key = build_identifier_key(identifier)
             if key in line_numbers_by_key:
                 raise RowError(f"This {label} is already on line {line_numbers_by_key[key]:,}.")
-            items.append(parse_row(row, identifier, warnings))
+            item = parse_row(row, identifier, warnings)
         except RowError as error:
             report.rejected_rows.append(
                 RowMessage(row.line_number, shorten_text(str(cell)), str(error))
@@ -73,13 +72,13 @@ def validate_rows(
             report.warnings.extend(
                 RowMessage(row.line_number, identifier, text) for text in warnings
             )
+            yield item
 
-    if not (items or report.rejected_rows or report.mapping_error):
+    report.accepted_count = len(line_numbers_by_key)
+    if not (report.accepted_count or report.rejected_rows or report.mapping_error):
         report.notices.append("There are no rows below the header.")
     if has_numeric_identifier:
         report.notices.append(
             f"Some {label}s are stored as numbers, which have no leading zeros. "
             "If yours need them, format the column as text or save the sheet as CSV."
         )
-    report.accepted_count = len(items)
-    return items

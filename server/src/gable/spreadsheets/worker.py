@@ -8,6 +8,7 @@ from typing import TypeVar
 from anyio import BrokenWorkerProcess, fail_after, to_process
 
 from gable.core.errors import TooLargeError
+from gable.core.garbage_collection import reduce_collection_frequency
 
 MAX_MEMORY_BYTES = 2**30
 TIMEOUT_SECONDS = 120
@@ -24,12 +25,13 @@ async def run_parser(parse: Callable[[], ResultT]) -> ResultT:
         limit = f"{TIMEOUT_SECONDS} seconds" if type(error) is TimeoutError else "1 GB of memory"
         raise TooLargeError(
             "file_too_complex",
-            f"This file needs more than the limit of {limit} to read. "
+            f"This file needs more than the limit of {limit}. "
             "Copy just the rows and columns that you need into a new file.",
         ) from error
 
 
 def call_with_memory_limit(parse: Callable[[], ResultT]) -> ResultT:
+    reduce_collection_frequency()
     original_limits = resource.getrlimit(resource.RLIMIT_AS)
     # macOS refuses a limit below the address space that it reserves for every process.
     if sys.platform == "linux":

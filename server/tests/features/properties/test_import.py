@@ -1,7 +1,10 @@
 import asyncio
 
 import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import IntegrityError
 
+from gable.features.properties.importing import BATCH_ROW_COUNT
 from gable.models.properties import Property
 from tests.support.import_files import PROPERTY_HEADER, build_csv, upload_properties
 
@@ -25,6 +28,35 @@ async def test_import_stores_every_field(admin_client):
         "bedrooms": 0,
     }
     assert stored.items() >= expected_fields.items()
+
+
+def build_property_file(row_count):
+    return build_csv(
+        PROPERTY_HEADER, *(f"P{index},{index} Mill Road" for index in range(row_count))
+    )
+
+
+async def test_import_stores_every_batch(admin_client):
+    await upload_properties(admin_client, build_property_file(BATCH_ROW_COUNT + 1))
+
+    assert (await admin_client.get("/properties")).json()["totalCount"] == BATCH_ROW_COUNT + 1
+
+
+@pytest.fixture
+async def failing_second_batch(session_factory):
+    constraint = f"CONSTRAINT second_batch CHECK (reference <> 'P{BATCH_ROW_COUNT}')"
+    async with session_factory.begin() as session:
+        await session.execute(text(f"ALTER TABLE properties ADD {constraint}"))
+    yield
+    async with session_factory.begin() as session:
+        await session.execute(text("ALTER TABLE properties DROP CONSTRAINT second_batch"))
+
+
+async def test_failed_batch_undoes_the_earlier_ones(admin_client, builder, failing_second_batch):
+    with pytest.raises(IntegrityError):
+        await upload_properties(admin_client, build_property_file(BATCH_ROW_COUNT + 1))
+
+    assert await builder.list_rows(Property) == []
 
 
 async def test_dry_run_stores_nothing(admin_client, builder):

@@ -1,6 +1,8 @@
 """Decides what each parsed row does to the stored properties."""
 
-from collections.abc import Mapping, Sequence
+from collections import Counter
+from collections.abc import Mapping
+from dataclasses import dataclass, field
 from typing import NamedTuple
 from uuid import UUID
 
@@ -8,6 +10,7 @@ from gable.features.properties.import_schemas import ImportAction
 from gable.features.properties.parsing import ParsedProperty, PropertyValues
 from gable.models.enums import PropertyType
 from gable.spreadsheets.identifiers import build_identifier_key
+from gable.spreadsheets.pipeline import MAX_PREVIEW_ROW_COUNT
 from gable.spreadsheets.schemas import ImportReport, RowMessage
 
 DEFAULT_VALUES = PropertyValues(
@@ -34,38 +37,45 @@ class PlannedProperty(NamedTuple):
     stored: StoredProperty | None
 
 
-ImportPlan = dict[ImportAction, list[PlannedProperty]]
+@dataclass
+class ImportPlan:
+    report: ImportReport
+    stored_by_key: Mapping[str, StoredProperty]
+    update_existing: bool
+    action_counts: Counter[ImportAction] = field(default_factory=Counter)
+    updated_ids: list[UUID] = field(default_factory=list)
+    # The first rows of each action, in the order of the preview.
+    preview: dict[ImportAction, list[PlannedProperty]] = field(
+        default_factory=lambda: {"update": [], "create": [], "none": []}
+    )
 
+    def add_row(self, row: ParsedProperty) -> PlannedProperty | None:
+        """Return the property to write, or None if `row` is rejected or changes nothing."""
+        stored = self.stored_by_key.get(build_identifier_key(row.reference))
+        if message := describe_rejection(row, stored, self.update_existing):
+            self.report.rejected_rows.append(RowMessage(row.line_number, row.reference, message))
+            return None
 
-def plan_import(
-    report: ImportReport,
-    rows: Sequence[ParsedProperty],
-    stored_by_key: Mapping[str, StoredProperty],
-    update_existing: bool,
-) -> ImportPlan:
-    """Group `rows` by action, and add those that cannot be applied to `report`."""
-    plan: ImportPlan = {"update": [], "create": [], "none": []}
-    is_type_mapped = bool(report.column_mapping["propertyType"])
-    for row in rows:
-        stored = stored_by_key.get(build_identifier_key(row.reference))
-        if message := describe_rejection(row, stored, update_existing):
-            report.rejected_rows.append(RowMessage(row.line_number, row.reference, message))
-        elif stored:
-            values = merge_values(stored.values, row.values)
-            action: ImportAction = "none" if values == stored.values else "update"
-            plan[action].append(PlannedProperty(row.line_number, stored.reference, values, stored))
-        else:
-            values = merge_values(DEFAULT_VALUES, row.values)
-            plan["create"].append(PlannedProperty(row.line_number, row.reference, values, None))
-            if is_type_mapped and row.values.property_type is None:
+        values = merge_values(stored.values if stored else DEFAULT_VALUES, row.values)
+        planned = PlannedProperty(row.line_number, (stored or row).reference, values, stored)
+        action: ImportAction = "none"
+        if stored is None:
+            action = "create"
+            if self.is_type_mapped and row.values.property_type is None:
                 message = "The type is missing, so it is imported as Other."
-                report.warnings.append(RowMessage(row.line_number, row.reference, message))
+                self.report.warnings.append(RowMessage(row.line_number, row.reference, message))
+        elif values != stored.values:
+            action = "update"
+            self.updated_ids.append(stored.id)
 
-    if plan["create"] and not is_type_mapped:
-        report.notices.append("No column holds the property type, so new properties are Other.")
-    report.accepted_count = sum(len(properties) for properties in plan.values())
-    sort_row_messages(report)
-    return plan
+        self.action_counts[action] += 1
+        if self.action_counts[action] <= MAX_PREVIEW_ROW_COUNT:
+            self.preview[action].append(planned)
+        return None if action == "none" else planned
+
+    @property
+    def is_type_mapped(self) -> bool:
+        return bool(self.report.column_mapping["propertyType"])
 
 
 def describe_rejection(
@@ -84,14 +94,4 @@ def merge_values(current: PropertyValues, imported: PropertyValues) -> PropertyV
     return PropertyValues._make(
         current_value if imported_value is None else imported_value
         for current_value, imported_value in zip(current, imported, strict=True)
-    )
-
-
-def sort_row_messages(report: ImportReport) -> None:
-    """Order messages by line, without the warnings of rejected rows."""
-    rejected_line_numbers = {row.line_number for row in report.rejected_rows}
-    report.rejected_rows.sort(key=lambda row: row.line_number)
-    report.warnings = sorted(
-        (row for row in report.warnings if row.line_number not in rejected_line_numbers),
-        key=lambda row: row.line_number,
     )

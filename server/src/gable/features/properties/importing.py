@@ -1,53 +1,62 @@
-from collections.abc import Sequence
+import asyncio
+from collections.abc import Iterator, Sequence
 from functools import partial
 from itertools import islice
 from uuid import UUID
 
-from anyio import to_thread
 from sqlalchemy import ARRAY, Integer, Text, func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gable.core.database import run_transaction
 from gable.core.queries import enable_plan_reuse
-from gable.features.properties.import_plan import (
-    ImportPlan,
-    PlannedProperty,
-    StoredProperty,
-    plan_import,
-)
-from gable.features.properties.import_schemas import PropertyImportReport, PropertyPreviewRow
-from gable.features.properties.parsing import PropertyValues, parse_properties
+from gable.features.properties.import_plan import ImportPlan, PlannedProperty, StoredProperty
+from gable.features.properties.import_report import build_import_report
+from gable.features.properties.import_schemas import PropertyImportReport
+from gable.features.properties.parsing import ParsedProperty, PropertyValues, parse_properties
 from gable.features.properties.service import lock_references, publish_property_changes
 from gable.models.properties import Property
 from gable.spreadsheets.identifiers import build_identifier_key
-from gable.spreadsheets.pipeline import MAX_PREVIEW_ROW_COUNT
 from gable.spreadsheets.schemas import ImportSource
 from gable.spreadsheets.worker import run_parser
 
-# Other requests run between batches.
 BATCH_ROW_COUNT = 5000
+# The event loop sends the previous batch between chunks.
+CHUNK_ROW_COUNT = 50
 VALUE_COLUMNS = [Property.__table__.c[name] for name in PropertyValues._fields]
 
 
 async def import_properties(
-    session: AsyncSession, *, org_id: UUID, source: ImportSource, update_existing: bool
+    database_url: str, *, org_id: UUID, source: ImportSource, update_existing: bool
 ) -> PropertyImportReport:
-    report, rows = await run_parser(partial(parse_properties, source, update_existing))
+    """The worker process also writes the rows, so that they never enter the server's memory."""
+    return await run_parser(partial(run_import, database_url, org_id, source, update_existing))
+
+
+def run_import(
+    database_url: str, org_id: UUID, source: ImportSource, update_existing: bool
+) -> PropertyImportReport:
+    return run_transaction(
+        database_url, lambda session: import_rows(session, org_id, source, update_existing)
+    )
+
+
+async def import_rows(
+    session: AsyncSession, org_id: UUID, source: ImportSource, update_existing: bool
+) -> PropertyImportReport:
+    report, rows = parse_properties(source, update_existing)
     if not source.dry_run:
         await lock_references(session, org_id=org_id)
     stored_by_key = await load_stored_properties(
         session, org_id=org_id, lock=update_existing and not source.dry_run
     )
-    plan = await to_thread.run_sync(plan_import, report, rows, stored_by_key, update_existing)
-    if not source.dry_run:
-        await apply_plan(session, org_id=org_id, plan=plan)
-
-    return PropertyImportReport(
-        **dict(report),
-        preview_rows=build_preview_rows(plan),
-        created_count=len(plan["create"]),
-        updated_count=len(plan["update"]),
-    )
+    plan = ImportPlan(report, stored_by_key, update_existing)
+    if source.dry_run:
+        for row in rows:
+            plan.add_row(row)
+    else:
+        await write_properties(session, org_id=org_id, plan=plan, rows=rows)
+    return build_import_report(plan)
 
 
 async def load_stored_properties(
@@ -69,20 +78,33 @@ async def load_stored_properties(
     return stored_by_key
 
 
-async def apply_plan(session: AsyncSession, *, org_id: UUID, plan: ImportPlan) -> None:
-    await enable_plan_reuse(session)
-    properties = plan["update"] + plan["create"]
-    for start in range(0, len(properties), BATCH_ROW_COUNT):
-        batch = properties[start : start + BATCH_ROW_COUNT]
-        await upsert_properties(session, org_id=org_id, properties=batch)
-    updated_ids = [planned.stored.id for planned in plan["update"] if planned.stored]
-    await publish_property_changes(session, org_id=org_id, property_ids=updated_ids)
-
-
-async def upsert_properties(
-    session: AsyncSession, *, org_id: UUID, properties: Sequence[PlannedProperty]
+async def write_properties(
+    session: AsyncSession, *, org_id: UUID, plan: ImportPlan, rows: Iterator[ParsedProperty]
 ) -> None:
-    """Write `properties` in one statement that binds one array for each column."""
+    """Parse each batch while PostgreSQL writes the previous one."""
+    await enable_plan_reuse(session)
+    upsert = await plan_next_upsert(org_id, plan, rows)
+    while upsert is not None:
+        write = asyncio.create_task(session.execute(upsert))
+        try:
+            upsert = await plan_next_upsert(org_id, plan, rows)
+        finally:
+            await write
+    await publish_property_changes(session, org_id=org_id, property_ids=plan.updated_ids)
+
+
+async def plan_next_upsert(
+    org_id: UUID, plan: ImportPlan, rows: Iterator[ParsedProperty]
+) -> Insert | None:
+    batch: list[PlannedProperty] = []
+    while len(batch) < BATCH_ROW_COUNT and (chunk := list(islice(rows, CHUNK_ROW_COUNT))):
+        batch.extend(filter(None, map(plan.add_row, chunk)))
+        await asyncio.sleep(0)
+    return build_upsert(org_id, batch) if batch else None
+
+
+def build_upsert(org_id: UUID, properties: Sequence[PlannedProperty]) -> Insert:
+    """Build one statement that binds one array for each column."""
     columns = [Property.__table__.c.reference, Property.__table__.c.reference_key, *VALUE_COLUMNS]
     rows = [
         (planned.reference, build_identifier_key(planned.reference), *planned.values)
@@ -97,24 +119,7 @@ async def upsert_properties(
         select(func.gen_random_uuid(), literal(org_id), *(func.unnest(array) for array in arrays)),
     )
     new_values = {name: statement.excluded[name] for name in PropertyValues._fields}
-    await session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[Property.org_id, Property.reference_key],
-            set_={**new_values, "updated_at": func.now()},
-        )
+    return statement.on_conflict_do_update(
+        index_elements=[Property.org_id, Property.reference_key],
+        set_={**new_values, "updated_at": func.now()},
     )
-
-
-def build_preview_rows(plan: ImportPlan) -> list[PropertyPreviewRow]:
-    rows = (
-        PropertyPreviewRow(
-            **planned.values._asdict(),
-            line_number=planned.line_number,
-            reference=planned.reference,
-            action=action,
-            current_values=planned.stored.values._asdict() if planned.stored else None,
-        )
-        for action, properties in plan.items()
-        for planned in properties
-    )
-    return list(islice(rows, MAX_PREVIEW_ROW_COUNT))

@@ -1,4 +1,5 @@
 import re
+from collections.abc import Iterator
 from typing import NamedTuple
 
 from gable.features.properties.import_fields import REFERENCE_FIELD, list_property_fields
@@ -45,7 +46,8 @@ class ParsedProperty(NamedTuple):
 
 def parse_properties(
     source: ImportSource, update_existing: bool = False
-) -> tuple[ImportReport, list[ParsedProperty]]:
+) -> tuple[ImportReport, Iterator[ParsedProperty]]:
+    """The report is complete once the iterator is exhausted."""
     report, rows = read_rows(source, list_property_fields(is_address_required=not update_existing))
     return report, validate_rows(
         report, rows, identifier_field=REFERENCE_FIELD, parse_row=parse_property
@@ -79,6 +81,8 @@ def parse_address(address_cell: Cell, town_cell: Cell) -> str:
 
 def split_address(cell: Cell) -> list[str]:
     """Split `cell` on commas, keeping a house number with its street."""
+    if cell == "":
+        return []
     parts: list[str] = []
     for text in parse_text(cell, label="address", max_length=MAX_LONG_TEXT_LENGTH).split(","):
         part = parse_text(text.strip(), label="address", max_length=MAX_SHORT_TEXT_LENGTH)

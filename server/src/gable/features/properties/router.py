@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request
 
 from gable.authorization.dependencies import AdminCaller
-from gable.core.dependencies import DatabaseSession
+from gable.core.dependencies import AppSettings, DatabaseSession, SnapshotSession
 from gable.core.multipart_forms import describe_multipart_form
 from gable.features.properties import deletion, importing, queries, service
 from gable.features.properties.import_schemas import PropertyImportForm, PropertyImportReport
@@ -27,7 +27,7 @@ router = APIRouter(prefix="/properties", tags=["properties"])
 
 @router.get("")
 async def list_properties(
-    caller: AdminCaller, session: DatabaseSession, query: Annotated[PropertyListQuery, Query()]
+    caller: AdminCaller, session: SnapshotSession, query: Annotated[PropertyListQuery, Query()]
 ) -> Page[PropertySummary]:
     return await queries.list_properties(session, org_id=caller.org_id, query=query)
 
@@ -46,11 +46,14 @@ async def create_property(
     openapi_extra=describe_multipart_form(PropertyImportForm),
 )
 async def import_properties(
-    caller: AdminCaller, session: DatabaseSession, request: Request
+    caller: AdminCaller, settings: AppSettings, request: Request
 ) -> PropertyImportReport:
     form, source = await read_import_form(request, PropertyImportForm)
     return await importing.import_properties(
-        session, org_id=caller.org_id, source=source, update_existing=form.update_existing
+        settings.database_url,
+        org_id=caller.org_id,
+        source=source,
+        update_existing=form.update_existing,
     )
 
 

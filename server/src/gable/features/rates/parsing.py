@@ -53,7 +53,8 @@ def parse_rates(
         (row.cells["rate"] for row in rows), delimiter=report.delimiter
     )
     parse_row = partial(parse_rate, number_format, adjustment_percent)
-    return report, validate_rows(report, rows, identifier_field=CODE_FIELD, parse_row=parse_row)
+    rates = validate_rows(report, rows, identifier_field=CODE_FIELD, parse_row=parse_row)
+    return report, list(rates)
 
 
 def parse_rate(
