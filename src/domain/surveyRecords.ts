@@ -50,12 +50,19 @@ export function findRecord<Entity extends RecordEntity>(
   return records.find((record) => record.id === id);
 }
 
-export function omitDeletedRecords<Survey extends SurveyDetail>(survey: Survey): Survey {
+export function filterRecords<Survey extends SurveyDetail>(
+  survey: Survey,
+  predicate: (record: SurveyRecord) => boolean,
+): Survey {
   const lists = Object.values(RECORD_KINDS).map(({ listName }) => [
     listName,
-    survey[listName].filter((record) => !record.deleted),
+    survey[listName].filter(predicate),
   ]);
   return { ...survey, ...Object.fromEntries(lists) };
+}
+
+export function omitDeletedRecords<Survey extends SurveyDetail>(survey: Survey): Survey {
+  return filterRecords(survey, (record) => !record.deleted);
 }
 
 /** After a reassignment, only a photo whose bytes never arrived can be deleted by someone else. */

@@ -72,6 +72,18 @@ describe.each([
     expect(listComparableRecords(await getServerSurvey())).toEqual(savedRecords);
   });
 
+  it('leaves a new record on the device that pushed it', async () => {
+    const { device, surveyId } = await setUpSurvey();
+    const id = await device.saveHazard(surveyId);
+
+    await device.runSync();
+
+    expect(await device.getSurvey(surveyId)).toMatchObject({
+      hazards: [{ id }],
+      syncState: 'synced',
+    });
+  });
+
   it('prices a repair line from its own rate item', async () => {
     const { target, device, surveyId, getServerSurvey } = await setUpSurvey();
     const { items } = await target.activateRateSet();

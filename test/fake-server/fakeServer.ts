@@ -8,6 +8,7 @@ import { SURVEYOR } from '../builders';
 import { readPushRequest, type TestRequest, type TestResponse } from '../testNetwork';
 import { FakeDatabase } from './fakeDatabase';
 import { handlePush } from './fakePush';
+import { listVerbatimRecordIds, omitRecords } from './omittedRecords';
 
 const photoRootDirectory = mkdtempSync(join(tmpdir(), 'gable-fake-server-'));
 
@@ -47,10 +48,13 @@ export class FakeServer extends FakeDatabase {
       case 'DELETE /auth/session':
         return { status: 204, body: null };
       case 'POST /sync/push': {
-        const results = handlePush(this, readPushRequest(request));
+        const pushRequest = readPushRequest(request);
+        const verbatimIds = listVerbatimRecordIds(this, pushRequest);
+        const results = handlePush(this, pushRequest);
         const hasConflict = results.some(({ outcome }) => outcome === 'conflict');
         const since = request.query.get('since');
-        const changes = since === null ? null : this.pullChanges(Number(since));
+        const changes =
+          since === null ? null : omitRecords(this.pullChanges(Number(since)), verbatimIds);
         return { status: hasConflict ? 409 : 200, body: { results, changes } };
       }
       case 'GET /sync/pull':

@@ -14,16 +14,17 @@ async function selectOps(
   condition: string,
   parameters: SqlValue[] = [],
 ): Promise<QueuedOp[]> {
-  const rows = await connection.getAllAsync<{ document: string }>(
-    `SELECT json_object(
+  // One JSON value is much faster to read than a row for each op.
+  const [row] = await connection.getAllAsync<{ document: string }>(
+    `SELECT json_group_array(json_object(
        'id', id, 'surveyId', survey_id, 'entity', entity, 'entityId', entity_id, 'op', op,
        'payload', json(payload), 'createdAt', created_at,
        'state', state, 'attempts', attempts, 'lastError', last_error
-     ) AS document
-     FROM sync_ops WHERE ${condition} ORDER BY queue_index`,
+     ) ORDER BY queue_index) AS document
+     FROM sync_ops WHERE ${condition}`,
     parameters,
   );
-  return rows.map((row) => JSON.parse(row.document));
+  return JSON.parse(row!.document);
 }
 
 export function selectAllOps(connection: SqlConnection): Promise<QueuedOp[]> {

@@ -5,7 +5,7 @@ import { updateSurveyVisibility, upsertServerCopy } from '@/core/database/survey
 
 import type { SyncContext } from './syncContext';
 
-async function storePage(connection: SqlConnection, page: PullResponse): Promise<void> {
+export async function storePage(connection: SqlConnection, page: PullResponse): Promise<void> {
   for (const survey of page.surveys) {
     await upsertServerCopy(connection, survey);
   }
@@ -17,29 +17,28 @@ async function storePage(connection: SqlConnection, page: PullResponse): Promise
   });
 }
 
-/** Stores every changed survey, and returns the surveyor's current profile. */
+/** Stores every page after `storedPage`, and returns the surveyor's current profile. */
 export async function pullSurveys(
   { storage, client, syncStore, signal }: SyncContext,
-  firstPage: PullResponse | null,
+  storedPage: PullResponse | null,
 ): Promise<UserProfile> {
   const { database } = storage;
-  async function fetchPage(): Promise<PullResponse> {
+  async function pullPage(): Promise<PullResponse> {
     const since = await database.runQuery((connection) => readSetting(connection, 'pullCursor'));
-    return (await pullChanges({ client, signal, query: { since } })).data;
+    const { data } = await pullChanges({ client, signal, query: { since } });
+    await database.runTransaction((connection) => storePage(connection, data));
+    storage.notifyChanged('sync');
+    return data;
   }
 
   let completedCount = 0;
-  let page = firstPage ?? (await fetchPage());
-  while (true) {
-    await database.runTransaction((connection) => storePage(connection, page));
-    storage.notifyChanged('sync');
-    if (!page.hasMore) {
-      return page.user;
-    }
+  let page = storedPage ?? (await pullPage());
+  while (page.hasMore) {
     completedCount += page.surveys.length;
     syncStore.setState({
       pullProgress: { completedCount, totalCount: page.visibleSurveyIds.length },
     });
-    page = await fetchPage();
+    page = await pullPage();
   }
+  return page.user;
 }

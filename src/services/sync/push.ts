@@ -3,7 +3,7 @@ import { recordFailedOps, selectAllOps } from '@/core/database/opQueue';
 import { readSetting } from '@/core/database/settingsTable';
 import { GZIP_BODY_OPTIONS } from '@/core/transport/gzipBody';
 import { classifyError, RequestFailure } from '@/core/transport/requestFailure';
-import { RECORD_KINDS } from '@/domain/surveyRecords';
+import { RECORD_KINDS, type SurveyRecord } from '@/domain/surveyRecords';
 import type { SyncOp } from '@/domain/syncOps';
 
 import { buildPushBatches } from './pushBatches';
@@ -14,10 +14,14 @@ type RequestOp = PushRequest['ops'][number];
 
 /** Omits the fields of a record that the server derives itself. */
 function buildRequestOp({ id, entity, entityId, op, payload }: SyncOp): RequestOp {
-  const fields = Object.entries(payload).filter(
-    ([name]) => entity === 'survey' || name in RECORD_KINDS[entity].payloadSchema.shape,
-  );
-  return { id, entity, entityId, op, payload: Object.fromEntries(fields) } as RequestOp;
+  if (entity === 'survey') {
+    return { id, entity, entityId, op, payload };
+  }
+  const fields: Record<string, unknown> = {};
+  for (const name in RECORD_KINDS[entity].payloadSchema.shape) {
+    fields[name] = payload[name as keyof SurveyRecord];
+  }
+  return { id, entity, entityId, op, payload: fields } as RequestOp;
 }
 
 async function sendBatch(
@@ -38,8 +42,11 @@ async function sendBatch(
     const result = resultsById.get(op.id);
     return result ? [{ op, result }] : [];
   });
-  await storage.database.runTransaction((connection) => storePushResults(connection, answers));
-  if (answers.length < batch.length) {
+  const isFullyAnswered = answers.length === batch.length;
+  await storage.database.runTransaction((connection) =>
+    storePushResults(connection, answers, isFullyAnswered ? data.changes : null),
+  );
+  if (!isFullyAnswered) {
     throw new RequestFailure('server', 'The server did not confirm this item.');
   }
   const refusals = answers.filter(({ result }) => result.outcome !== 'applied');
@@ -61,8 +68,8 @@ async function recordBatchFailure(
 }
 
 /**
- * Sends every pending op, failed ones included, and returns the pull page that came with the last
- * response. Rejects with the last request failure.
+ * Sends every pending op, failed ones included. Stores and returns the pull page that came with the
+ * last response. Rejects with the last request failure.
  *
  * With `isRetry`, each request carries one survey and asks for no page, so that neither a weak
  * signal nor one survey that the server cannot process blocks the rest.

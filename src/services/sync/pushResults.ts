@@ -1,4 +1,4 @@
-import type { OpResult, SurveyDetail } from '@/api';
+import type { OpResult, PullResponse, SurveyDetail } from '@/api';
 import { deleteOps, recordFailedOps, selectSurveyOps } from '@/core/database/opQueue';
 import { requeueRejectedUploads } from '@/core/database/photoFileTable';
 import type { SqlConnection } from '@/core/database/sqlConnection';
@@ -6,6 +6,8 @@ import { selectSurvey, updateConflictNotice, upsertServerCopy } from '@/core/dat
 import { groupBy } from '@/domain/groupBy';
 import { findRecord } from '@/domain/surveyRecords';
 import { applyOps, type SyncOp } from '@/domain/syncOps';
+
+import { storePage } from './pull';
 
 export interface AnsweredOp {
   op: SyncOp;
@@ -21,46 +23,64 @@ function isNewerThanServerCopy(op: SyncOp, serverCopy: SurveyDetail): boolean {
   return !stored || Date.parse(op.payload.updatedAt) > Date.parse(stored.updatedAt);
 }
 
-async function storeSurveyResults(
+function listAppliedOps(answers: AnsweredOp[]): SyncOp[] {
+  return answers.filter(({ result }) => result.outcome === 'applied').map(({ op }) => op);
+}
+
+function mergeAppliedOps(serverCopy: SurveyDetail, answers: AnsweredOp[] = []): SurveyDetail {
+  const newerOps = listAppliedOps(answers).filter((op) => isNewerThanServerCopy(op, serverCopy));
+  return applyOps(serverCopy, newerOps);
+}
+
+async function storeConflict(
   connection: SqlConnection,
-  serverCopy: SurveyDetail,
-  answers: AnsweredOp[],
+  surveyId: string,
+  conflict: OpResult,
 ): Promise<void> {
-  const appliedOps = answers
-    .filter(({ result }) => result.outcome === 'applied')
-    .map(({ op }) => op);
-  const newerOps = appliedOps.filter((op) => isNewerThanServerCopy(op, serverCopy));
-  const conflict = answers.find(({ result }) => result.outcome === 'conflict')?.result;
+  const pendingOps = await selectSurveyOps(connection, surveyId);
+  const statusOps = pendingOps.filter((op) => op.entity === 'survey');
+  await deleteOps(connection, statusOps);
+  await updateConflictNotice(connection, surveyId, conflict.error?.message ?? null);
+}
+
+/** `page` came with `answers`, and omits the records that the server stored as they were sent. */
+export async function storePushResults(
+  connection: SqlConnection,
+  answers: AnsweredOp[],
+  page: PullResponse | null,
+): Promise<void> {
+  await updateOpQueue(connection, answers);
+  const answersBySurvey = groupBy(answers, ({ op }) => op.surveyId);
+  for (const [surveyId, surveyAnswers] of answersBySurvey) {
+    const conflict = surveyAnswers.find(({ result }) => result.outcome === 'conflict')?.result;
+    if (conflict) {
+      await storeConflict(connection, surveyId, conflict);
+    }
+    const isInPage = page?.surveys.some(({ id }) => id === surveyId);
+    // The surveyor can discard a survey while its ops are in flight.
+    const stored = isInPage ? null : await selectSurvey(connection, surveyId);
+    if (stored) {
+      const serverCopy = mergeAppliedOps(stored.serverCopy, surveyAnswers);
+      await upsertServerCopy(connection, { ...serverCopy, ...conflict?.currentSurvey });
+    }
+  }
+
+  if (page) {
+    const surveys = page.surveys.map((survey) =>
+      mergeAppliedOps(survey, answersBySurvey.get(survey.id)),
+    );
+    await storePage(connection, { ...page, surveys });
+  }
+}
+
+async function updateOpQueue(connection: SqlConnection, answers: AnsweredOp[]): Promise<void> {
+  const appliedOps = listAppliedOps(answers);
   await deleteOps(connection, appliedOps);
   // The server refuses a photo's bytes until it has the record.
   await requeueRejectedUploads(
     connection,
     appliedOps.map((op) => op.entityId),
   );
-  await upsertServerCopy(connection, {
-    ...applyOps(serverCopy, newerOps),
-    ...conflict?.currentSurvey,
-  });
-
-  if (conflict) {
-    const pendingOps = await selectSurveyOps(connection, serverCopy.id);
-    const statusOps = pendingOps.filter((op) => op.entity === 'survey');
-    await deleteOps(connection, statusOps);
-    await updateConflictNotice(connection, serverCopy.id, conflict.error?.message ?? null);
-  }
-}
-
-export async function storePushResults(
-  connection: SqlConnection,
-  answers: AnsweredOp[],
-): Promise<void> {
-  for (const [surveyId, surveyAnswers] of groupBy(answers, ({ op }) => op.surveyId)) {
-    // The surveyor can discard a survey while its ops are in flight.
-    const stored = await selectSurvey(connection, surveyId);
-    if (stored) {
-      await storeSurveyResults(connection, stored.serverCopy, surveyAnswers);
-    }
-  }
   await recordFailedOps(
     connection,
     answers

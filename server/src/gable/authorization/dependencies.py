@@ -6,6 +6,7 @@ from fastapi.security import APIKeyCookie, HTTPAuthorizationCredentials, HTTPBea
 
 from gable.authorization.caller import Caller
 from gable.authorization.tokens import authenticate_token, build_unauthenticated_error
+from gable.core.database import open_autocommit_session
 from gable.core.dependencies import AppSessionFactory, AppSettings
 from gable.core.errors import ForbiddenError
 from gable.core.settings import Settings
@@ -36,8 +37,8 @@ async def authenticate_request(
     if bearer is None and request.method not in SAFE_METHODS:
         check_origin(request, settings)
 
-    # A separate short transaction, so a slow upload holds no connection.
-    async with session_factory.begin() as session:
+    # A separate session, so a slow upload holds no connection.
+    async with open_autocommit_session(session_factory) as session:
         return await authenticate_token(session, token=token, settings=settings)
 
 

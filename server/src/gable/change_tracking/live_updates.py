@@ -5,6 +5,8 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gable.core.queries import execute_constant
+
 NOTIFICATION_CHANNEL = "gable_updates"
 SEND_NOTIFICATIONS = select(
     func.pg_notify(
@@ -27,4 +29,4 @@ async def publish_update(
 ) -> None:
     """On commit, notify the administrators of `org_id` and each user in `user_ids`."""
     payloads = [f"{audience_id}:{topic}" for audience_id in {org_id, *user_ids}]
-    await session.execute(SEND_NOTIFICATIONS, {"payloads": payloads})
+    await execute_constant(session, SEND_NOTIFICATIONS, payloads=payloads)

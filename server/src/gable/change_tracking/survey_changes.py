@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
-from gable.core.queries import match_id_parameter
+from gable.core.queries import execute_constant, match_id_parameter
 from gable.models.surveys import Survey
 from gable.models.sync import ChangeCounter
 
@@ -58,21 +58,23 @@ def build_sequence_update() -> Update:
             # An approved survey never changes, although a replayed op resends it.
             updated_at=func.coalesce(Survey.approved_at, func.now()),
         )
-        .returning(Survey.surveyor_id)
-        .execution_options(synchronize_session=False)
+        .returning(Survey.id, Survey.surveyor_id, Survey.change_sequence)
     )
 
 
 async def mark_surveys_changed(
     session: AsyncSession, *, org_id: UUID, survey_ids: Collection[UUID]
-) -> None:
-    """Give each locked survey in `survey_ids` a new change_sequence. Call once per transaction.
+) -> dict[UUID, int]:
+    """Set and return a new change_sequence for each locked survey. Call once per transaction.
 
     The assignee's counter stays locked until commit, so sequences become visible in order and a
     pull cursor cannot skip one. Each survey gets a distinct value, so a page can end anywhere.
     """
     if not survey_ids:
-        return
+        return {}
 
-    surveyor_ids = await session.scalars(build_sequence_update(), {"survey_ids": list(survey_ids)})
+    result = await execute_constant(session, build_sequence_update(), survey_ids=list(survey_ids))
+    surveys = result.all()
+    surveyor_ids = [survey.surveyor_id for survey in surveys]
     await publish_update(session, topic=UpdateTopic.SURVEYS, org_id=org_id, user_ids=surveyor_ids)
+    return {survey.id: survey.change_sequence for survey in surveys}

@@ -3,12 +3,13 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.core.clock import get_current_time
 from gable.models.enums import SurveyEventKind
 from gable.models.surveys import SurveyEvent
+
+INSERT_EVENT = SurveyEvent.metadata.tables[SurveyEvent.__tablename__].insert()
 
 
 @dataclass(frozen=True)
@@ -25,4 +26,4 @@ async def append_survey_events(
 ) -> None:
     if events:
         rows = [{**vars(event), "actor_id": actor_id} for event in events]
-        await session.execute(insert(SurveyEvent).execution_options(render_nulls=True), rows)
+        await session.execute(INSERT_EVENT, rows)

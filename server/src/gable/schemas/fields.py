@@ -32,6 +32,11 @@ def check_year(value: date) -> date:
     return value
 
 
+def normalize_timestamp(value: datetime) -> datetime:
+    check_year(value)
+    return value.astimezone(UTC)
+
+
 def check_element_key(key: str) -> str:
     if key not in ELEMENTS_BY_KEY:
         raise ValueError("Choose an element from the list.")
@@ -58,11 +63,7 @@ RequiredShortText = Annotated[str, constrain_text(MAX_SHORT_TEXT_LENGTH, is_requ
 RequiredLongText = Annotated[str, constrain_text(MAX_LONG_TEXT_LENGTH, is_required=True)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 CalendarDate = Annotated[date, AfterValidator(check_year)]
-Timestamp = Annotated[
-    AwareDatetime,
-    AfterValidator(check_year),
-    AfterValidator(lambda value: datetime.astimezone(value, UTC)),
-]
+Timestamp = Annotated[AwareDatetime, AfterValidator(normalize_timestamp)]
 ElementKey = Annotated[str, AfterValidator(check_element_key)]
 Grade = Annotated[int, Field(ge=1, le=4)]
 SurveyVersion = Annotated[int, Field(ge=0, le=2**31 - 2)]

@@ -1,107 +1,99 @@
 """Loads whole surveys for review, reports and pull, in a constant number of queries."""
 
-from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Result, select
+from sqlalchemy import ARRAY, Boolean, Select, Uuid, all_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_not_found_error, build_survey_scope
-from gable.core.queries import match_any_id
+from gable.core.queries import (
+    build_array,
+    count_rows,
+    execute_constant,
+    match_id_parameter,
+    select_rows,
+)
 from gable.models.enums import SurveyStatus, SurveyType
 from gable.models.portfolio import ElementCondition
 from gable.models.properties import Property
 from gable.models.records import RECORD_MODELS, SurveyRecord
 from gable.models.surveys import Survey
 from gable.reference_data.elements import ELEMENT_LISTS
-from gable.schemas.surveys import SurveyDetail, SurveySummary
+from gable.schemas.surveys import SurveyDetail
 
-GroupedRows = defaultdict[UUID, list[dict[str, Any]]]
+
+def select_records(model: type[SurveyRecord]) -> Select[Any]:
+    return (
+        select_rows(model)
+        .where(
+            model.survey_id == Survey.id,
+            or_(~model.deleted, bindparam("include_deleted", type_=Boolean)),
+            model.id != all_(bindparam("omitted_record_ids", type_=ARRAY(Uuid))),
+        )
+        .order_by(model.recorded_at, model.id)
+    )
+
+
+LIST_STATEMENTS = {
+    "previous_grades": select_rows(ElementCondition).where(
+        ElementCondition.property_id == Survey.property_id,
+        Survey.type == SurveyType.STOCK_CONDITION,
+        Survey.status != SurveyStatus.APPROVED,
+    ),
+    # Each record table has the name of its SurveyDetail field.
+    **{model.__tablename__: select_records(model) for model in RECORD_MODELS.values()},
+}
+SELECT_DETAILS = (
+    select(
+        Survey,
+        select_rows(Property).where(Property.id == Survey.property_id).label("property"),
+        *(build_array(statement).label(name) for name, statement in LIST_STATEMENTS.items()),
+    )
+    .where(match_id_parameter(Survey.id, "survey_ids"))
+    .order_by(Survey.change_sequence)
+)
 
 
 async def get_survey_detail(
     session: AsyncSession, *, caller: Caller, survey_id: UUID
 ) -> SurveyDetail:
-    survey = await session.scalar(
-        select(Survey).where(Survey.id == survey_id, build_survey_scope(caller))
-    )
-    if survey is None:
+    if not await count_rows(session, Survey, Survey.id == survey_id, build_survey_scope(caller)):
         raise build_survey_not_found_error()
-    [detail] = await load_survey_details(session, surveys=[survey], include_deleted=False)
+    [detail] = await load_survey_details(session, survey_ids=[survey_id], include_deleted=False)
     return detail
 
 
 async def load_survey_details(
-    session: AsyncSession, *, surveys: Sequence[Survey], include_deleted: bool
+    session: AsyncSession,
+    *,
+    survey_ids: Sequence[UUID],
+    include_deleted: bool,
+    omitted_record_ids: Sequence[UUID] = (),
 ) -> list[SurveyDetail]:
-    if not surveys:
+    if not survey_ids:
         return []
 
-    property_ids = {survey.property_id for survey in surveys}
-    properties = await session.scalars(
-        select(Property).where(match_any_id(Property.id, property_ids))
+    result = await execute_constant(
+        session,
+        SELECT_DETAILS,
+        survey_ids=survey_ids,
+        include_deleted=include_deleted,
+        omitted_record_ids=omitted_record_ids,
     )
-    properties_by_id = {property_.id: property_ for property_ in properties}
-    previous_grades = await load_previous_grades(session, surveys)
-    # Each record table has the name of its SurveyDetail field.
-    records_by_field = {
-        model.__tablename__: await load_records(session, model, surveys, include_deleted)
-        for model in RECORD_MODELS.values()
-    }
-    return [
-        SurveyDetail(
-            **dict(SurveySummary.model_validate(survey)),
-            **{name: records[survey.id] for name, records in records_by_field.items()},
-            property=properties_by_id[survey.property_id],
-            element_keys=ELEMENT_LISTS[survey.element_list_name].keys,
-            required_element_keys=ELEMENT_LISTS[survey.element_list_name].required_keys,
-            previous_grades=previous_grades[survey.id],
-        )
-        for survey in surveys
-    ]
+    return [build_survey_detail(row._asdict()) for row in result]
 
 
-async def load_records(
-    session: AsyncSession,
-    model: type[SurveyRecord],
-    surveys: Sequence[Survey],
-    include_deleted: bool,
-) -> GroupedRows:
-    statement = (
-        select(model.__table__)
-        .where(match_any_id(model.survey_id, (survey.id for survey in surveys)))
-        .order_by(model.recorded_at, model.id)
+def build_survey_detail(row: dict[str, Any]) -> SurveyDetail:
+    element_list = ELEMENT_LISTS[row["element_list_name"]]
+    return SurveyDetail.model_validate(
+        {
+            **row,
+            **{name: list(map(dict, row[name])) for name in LIST_STATEMENTS},
+            "property": dict(row["property"]),
+            "element_keys": element_list.keys,
+            "required_element_keys": element_list.required_keys,
+        }
     )
-    if not include_deleted:
-        statement = statement.where(~model.deleted)
-    return group_rows_by_survey(await session.execute(statement))
-
-
-async def load_previous_grades(session: AsyncSession, surveys: Sequence[Survey]) -> GroupedRows:
-    result = await session.execute(
-        select(
-            Survey.id.label("survey_id"),
-            ElementCondition.element,
-            ElementCondition.grade,
-            ElementCondition.completed_at,
-        )
-        .join(ElementCondition, ElementCondition.property_id == Survey.property_id)
-        .where(
-            match_any_id(Survey.id, (survey.id for survey in surveys)),
-            Survey.type == SurveyType.STOCK_CONDITION,
-            Survey.status != SurveyStatus.APPROVED,
-        )
-    )
-    return group_rows_by_survey(result)
-
-
-def group_rows_by_survey(result: Result[*tuple[Any, ...]]) -> GroupedRows:
-    column_names = list(map(str, result.keys()))
-    rows_by_survey: GroupedRows = defaultdict(list)
-    for row in result.all():
-        values = dict(zip(column_names, row, strict=True))
-        rows_by_survey[values["survey_id"]].append(values)
-    return rows_by_survey

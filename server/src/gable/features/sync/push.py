@@ -7,7 +7,7 @@ from gable.authorization.caller import Caller
 from gable.authorization.survey_scope import build_survey_not_found_error
 from gable.change_tracking.survey_changes import mark_surveys_changed
 from gable.change_tracking.survey_history import append_survey_events
-from gable.core.queries import enable_plan_reuse
+from gable.core.queries import enable_index_plan_reuse
 from gable.features.hazard_cases.emergency_mail import enqueue_emergency_mail
 from gable.features.hazard_cases.finding_changes import FindingChange, list_finding_changes
 from gable.features.hazard_cases.updates import update_hazard_cases
@@ -18,12 +18,13 @@ from gable.features.sync.op_errors import (
     SurveyReassignedError,
 )
 from gable.features.sync.op_parsing import InvalidOp, parse_op
+from gable.features.sync.pull import KnownRecordIds, SurveyRevision
 from gable.features.sync.push_reads import load_push_state
 from gable.features.sync.push_state import PushState, RecordRow, get_survey_id
-from gable.features.sync.push_writes import update_surveys, upsert_records
+from gable.features.sync.push_writes import write_rows
 from gable.features.sync.record_ops import apply_record_op
 from gable.features.sync.rejected_records import clear_rejected_records, report_rejected_records
-from gable.features.sync.schemas import OpOutcome, OpResult, SurveyStatusOp, SyncOp
+from gable.features.sync.schemas import OpOutcome, OpResult, SyncOp
 from gable.features.sync.status_ops import apply_status_op
 from gable.models.enums import RecordEntity
 from gable.schemas.errors import ErrorResponse
@@ -31,16 +32,19 @@ from gable.schemas.errors import ErrorResponse
 
 async def push_ops(
     session: AsyncSession, *, caller: Caller, raw_ops: Sequence[object], public_origin: str
-) -> list[OpResult]:
+) -> tuple[list[OpResult], KnownRecordIds]:
     ops = [parse_op(raw_op) for raw_op in raw_ops]
     valid_ops = [op for op in ops if not isinstance(op, InvalidOp)]
-    await enable_plan_reuse(session)
+    await enable_index_plan_reuse(session)
     state = await load_push_state(session, caller=caller, ops=valid_ops)
     previous_findings = index_safety_findings(state)
     results = [apply_op(state, op) for op in ops]
     finding_changes = list_finding_changes(previous_findings, index_safety_findings(state))
-    await save_push_state(session, state, finding_changes, public_origin)
-    return results
+    change_sequences = await save_push_state(session, state, finding_changes, public_origin)
+    return results, {
+        SurveyRevision(survey_id, change_sequence): state.surveys[survey_id].verbatim_record_ids
+        for survey_id, change_sequence in change_sequences.items()
+    }
 
 
 def index_safety_findings(state: PushState) -> dict[UUID, RecordRow]:
@@ -63,7 +67,7 @@ def apply_op(state: PushState, op: SyncOp | InvalidOp) -> OpResult:
         return build_rejection(op, ErrorResponse.model_validate(build_survey_not_found_error()))
 
     try:
-        if isinstance(op, SurveyStatusOp):
+        if op.entity == "survey":
             apply_status_op(state, survey, op)
         else:
             apply_record_op(state, survey, op)
@@ -75,11 +79,11 @@ def apply_op(state: PushState, op: SyncOp | InvalidOp) -> OpResult:
     except OpError as error:
         survey.has_rejected_op = True
         is_survey_closed = isinstance(error, SurveyReassignedError | SurveyReadOnlyError)
-        if is_survey_closed and not isinstance(op, SurveyStatusOp):
+        if is_survey_closed and op.entity != "survey":
             state.undeliverable_ops.append(op)
         return build_rejection(op, error.response)
 
-    state.applied_ops.append(op)
+    survey.applied_entity_ids.append(op.entity_id)
     return OpResult(id=op.id, outcome=OpOutcome.APPLIED, error=None, current_survey=None)
 
 
@@ -92,21 +96,22 @@ async def save_push_state(
     state: PushState,
     finding_changes: Sequence[FindingChange],
     public_origin: str,
-) -> None:
+) -> dict[UUID, int]:
+    """Return the new change_sequence of each survey that has an applied op."""
     caller = state.caller
     # A replay also marks its survey changed, so the next pull repairs any row that one skipped.
-    survey_ids = {get_survey_id(op) for op in state.applied_ops}
+    surveys = [survey for survey in state.surveys.values() if survey.applied_entity_ids]
+    survey_ids = [survey.row.id for survey in surveys]
 
-    await upsert_records(session, state.changed_records)
-    await update_surveys(session, [state.surveys[survey_id] for survey_id in survey_ids])
+    if surveys:
+        await write_rows(session, surveys, state.changed_records)
     await append_survey_events(session, actor_id=caller.user_id, events=state.events)
-    await clear_rejected_records(
-        session,
-        caller=caller,
-        survey_ids=survey_ids,
-        record_ids=[op.entity_id for op in state.applied_ops],
-    )
+    if state.has_rejected_records:
+        record_ids = [id_ for survey in surveys for id_ in survey.applied_entity_ids]
+        await clear_rejected_records(
+            session, caller=caller, survey_ids=survey_ids, record_ids=record_ids
+        )
     await report_rejected_records(session, caller=caller, ops=state.undeliverable_ops)
     case_ids = await update_hazard_cases(session, org_id=caller.org_id, changes=finding_changes)
     await enqueue_emergency_mail(session, case_ids=case_ids, public_origin=public_origin)
-    await mark_surveys_changed(session, org_id=caller.org_id, survey_ids=survey_ids)
+    return await mark_surveys_changed(session, org_id=caller.org_id, survey_ids=survey_ids)

@@ -32,14 +32,15 @@ def apply_record_op(state: PushState, survey: SurveyState, op: RecordOp) -> None
         "surveyor_id": stored_row["surveyor_id"] if stored_row else state.caller.user_id,
         "recorded_at": stored_row["recorded_at"] if stored_row else op.payload.recorded_at,
     }
-    match op:
-        case ElementFindingOp():
-            check_element_finding(survey, op)
-        case RepairLineOp():
-            row |= price_repair_line(state, survey, op)
-        case NoAccessVisitOp(op="upsert") if stored_row is None:
-            state.events.append(build_no_access_event(op))
+    if op.entity == "element_finding":
+        check_element_finding(survey, op)
+    elif op.entity == "repair_line":
+        row |= price_repair_line(state, survey, op)
+    elif op.entity == "no_access_visit" and op.op == "upsert" and stored_row is None:
+        state.events.append(build_no_access_event(op))
 
+    if stored_row is None and op.entity != "repair_line":
+        survey.verbatim_record_ids.append(op.entity_id)
     state.changed_records[entity][op.entity_id] = row
     state.survey_ids_by_record_id[op.entity_id] = survey.row.id
     survey.records[entity][op.entity_id] = (stored_row or {}) | row
@@ -66,16 +67,16 @@ def price_repair_line(state: PushState, survey: SurveyState, op: RepairLineOp) -
     if rate_item is None:
         raise OpError("invalid_input", "This item is not in your schedule of rates.")
 
-    survey.row.rate_set_id = survey.row.rate_set_id or rate_item.rate_set_id
+    survey.row.rate_set_id = survey.row.rate_set_id or rate_item["rate_set_id"]
     quantity = Decimal(op.payload.quantity)
     return {
-        "code": rate_item.code,
-        "description": rate_item.description,
-        "unit": rate_item.unit,
-        "unit_rate_pence": rate_item.rate_pence,
+        "code": rate_item["code"],
+        "description": rate_item["description"],
+        "unit": rate_item["unit"],
+        "unit_rate_pence": rate_item["rate_pence"],
         "quantity": quantity,
         "line_total_pence": calculate_line_total(
-            unit_rate_pence=rate_item.rate_pence, quantity=quantity
+            unit_rate_pence=rate_item["rate_pence"], quantity=quantity
         ),
     }
 

@@ -3,28 +3,18 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gable.authorization.caller import Caller
 from gable.change_tracking.live_updates import UpdateTopic, publish_update
 from gable.change_tracking.survey_history import NewSurveyEvent, append_survey_events
-from gable.core.queries import match_any_id, match_id_parameter
+from gable.core.queries import match_any_id
 from gable.features.sync.schemas import DampFindingOp, HazardOp, RecordOp
 from gable.models.enums import DampSeverity, SurveyEventKind
 from gable.models.sync import RejectedRecord
 from gable.reference_data.hazard_categories import HAZARD_CATEGORY_LABELS
-
-DELETE_REJECTED_RECORDS = (
-    delete(RejectedRecord)
-    .where(
-        RejectedRecord.surveyor_id == bindparam("user_id"),
-        match_id_parameter(RejectedRecord.survey_id, "survey_ids"),
-        match_id_parameter(RejectedRecord.record_id, "record_ids"),
-    )
-    .execution_options(synchronize_session=False)
-)
 
 
 def build_safety_summary(op: RecordOp) -> str | None:
@@ -88,6 +78,9 @@ async def clear_rejected_records(
     session: AsyncSession, *, caller: Caller, survey_ids: Collection[UUID], record_ids: list[UUID]
 ) -> None:
     await session.execute(
-        DELETE_REJECTED_RECORDS,
-        {"user_id": caller.user_id, "survey_ids": list(survey_ids), "record_ids": record_ids},
+        delete(RejectedRecord).where(
+            RejectedRecord.surveyor_id == caller.user_id,
+            match_any_id(RejectedRecord.survey_id, survey_ids),
+            match_any_id(RejectedRecord.record_id, record_ids),
+        )
     )

@@ -27,16 +27,21 @@ async def push_ops(
     response: Response,
     since: Annotated[int | None, Query(ge=0)] = None,
 ) -> PushResponse:
-    """With `since`, the response also holds the first page of a pull, saving a round trip."""
+    """With `since`, the response also holds the first page of a pull, saving a round trip.
+
+    That page can omit the records that this push created, except repair lines.
+    """
     async with session_factory.begin() as session:
-        results = await push.push_ops(
+        results, known_record_ids = await push.push_ops(
             session, caller=caller, raw_ops=body.ops, public_origin=settings.public_origin
         )
     if any(result.outcome == OpOutcome.CONFLICT for result in results):
         response.status_code = HTTPStatus.CONFLICT
     if since is None:
         return PushResponse(results=results, changes=None)
-    changes = await pull.pull_changes(session_factory, caller=caller, since=since)
+    changes = await pull.pull_changes(
+        session_factory, caller=caller, since=since, known_record_ids=known_record_ids
+    )
     return PushResponse(results=results, changes=changes)
 
 
@@ -46,4 +51,4 @@ async def pull_changes(
     session_factory: AppSessionFactory,
     since: Annotated[int, Query(ge=0)] = 0,
 ) -> PullResponse:
-    return await pull.pull_changes(session_factory, caller=caller, since=since)
+    return await pull.pull_changes(session_factory, caller=caller, since=since, known_record_ids={})
