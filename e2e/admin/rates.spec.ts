@@ -27,3 +27,14 @@ test('a draft can be activated later', async ({ adminPage }) => {
 
   await expect(adminPage.getByText('New surveys use Upload')).toBeVisible();
 });
+
+test('a draft can be discarded', async ({ adminPage }) => {
+  await chooseCsvFile(adminPage, [HEADER, 'A1,Renew door,NO,200']);
+  await adminPage.getByRole('button', { name: 'Save as draft' }).click();
+
+  await adminPage.getByRole('link', { name: 'Upload' }).click();
+  await adminPage.getByRole('button', { name: 'Discard draft' }).click();
+  await adminPage.getByRole('button', { name: 'Discard', exact: true }).click();
+
+  await expect(adminPage.getByText('No rates yet')).toBeVisible();
+});

@@ -1,5 +1,7 @@
 import type { PhotoRecord, PropertySummary, SurveyDetail, SurveySummary } from '@/api';
 
+import type { FormDraft } from './formDrafts';
+
 export type SyncState = 'synced' | 'pending' | 'error';
 
 interface DeviceSurveyState {
@@ -22,6 +24,8 @@ export interface LocalPhoto extends PhotoRecord {
 /** A survey as the surveyor sees it: with pending ops applied, and without deleted records. */
 export interface LocalSurvey extends SurveyDetail, DeviceSurveyState {
   photos: LocalPhoto[];
+  /** Empty while the survey is read-only. */
+  formDrafts: FormDraft[];
 }
 
 export type ReadOnlyReason = 'unassigned' | 'completed' | 'approved';

@@ -46,6 +46,24 @@ test('server error', async ({ demoAdminPage: page }) => {
   }
 });
 
+test('render error', async ({ demoAdminPage: page, browserMonitor }) => {
+  browserMonitor.allowError(/Injected render failure/);
+  // Only the table calls Array.prototype.find on a list of columns.
+  await page.addInitScript(() => {
+    const { find } = Array.prototype;
+    Object.assign(Array.prototype, {
+      find(this: { renderCell?: unknown }[], predicate: () => boolean) {
+        if (this[0]?.renderCell) {
+          throw new Error('Injected render failure');
+        }
+        return find.call(this, predicate);
+      },
+    });
+  });
+  await page.goto('/dashboard/surveys');
+  await captureText(page, 'Something went wrong', 'render-error');
+});
+
 test('not found', async ({ demoAdminPage: page }) => {
   for (const [name, path] of Object.entries(DETAIL_PATHS)) {
     await openAdminPage(page, path);

@@ -1,3 +1,5 @@
+import { deleteProperty } from '@/api';
+
 import { openAdminPage } from '../../support/adminActions';
 import { pressButton } from '../../support/controls';
 import { stallRequests, test } from '../fixtures';
@@ -49,4 +51,11 @@ test('new survey', async ({ demoAdminPage: page }) => {
   await stallRequests(page, '**/surveys');
   await pressButton(page, 'Create survey');
   await captureView(page, 'new-survey-saving');
+});
+
+test('a deleted property', async ({ organisation, adminPage: page }) => {
+  const { propertyId } = await organisation.createSurvey();
+  await deleteProperty({ client: organisation.client, path: { id: propertyId } });
+  await openAdminPage(page, '/surveys?cancelled=true');
+  await captureText(page, 'Property deleted', 'surveys-deleted-property');
 });

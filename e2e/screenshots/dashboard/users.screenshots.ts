@@ -19,6 +19,7 @@ const DIALOG_MENU_ITEMS = {
 test('users', async ({ demoAdminPage: page }) => {
   await openAdminPage(page, '/users');
   await captureMainPage(page, 'users');
+  await captureView(page, 'users', [{ width: 600, height: 920 }]);
   await captureDialog(page, MENU_BUTTON_NAME, 'user-menu');
   await captureDialog(page, 'Sign out', 'sign-out');
 

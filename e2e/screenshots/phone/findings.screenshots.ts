@@ -84,7 +84,12 @@ test('hazards', async ({ demoSurveyorPage: page }) => {
     'Live cable exposed behind the cooker, within reach of a child.',
   );
   await captureScreen(page, 'hazard-emergency', 'Phone the office now.');
+  await page.goto('/my-surveys');
+  await openSurvey(page, 'To do', 'Flat 114');
+  await captureScreen(page, 'overview-unsaved-form', 'A hazard is not saved yet.');
+  await pressButton(page, 'Finish hazard');
   await pressButton(page, 'Save hazard');
+  await pressButton(page, 'Hazards 1');
   await captureScreen(page, 'hazards', 'Hazard saved');
   await pressButton(page, 'Electrical hazards');
   await pressButton(page, 'Delete hazard');

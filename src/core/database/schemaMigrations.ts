@@ -68,4 +68,12 @@ export const SCHEMA_MIGRATIONS = [
     PRIMARY KEY (set_index, item_index)
   ) WITHOUT ROWID;
   `,
+  `
+  CREATE TABLE form_drafts (
+    record_id TEXT PRIMARY KEY,
+    survey_id TEXT NOT NULL REFERENCES surveys ON DELETE CASCADE,
+    rate_set_id TEXT,
+    draft TEXT NOT NULL
+  );
+  `,
 ];

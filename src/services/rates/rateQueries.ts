@@ -14,11 +14,18 @@ export type RateSetAvailability =
   { kind: 'ready'; rateSet: StoredRateSet } | { kind: 'not_downloaded' } | { kind: 'none_active' };
 
 /** A survey with no `pinnedRateSetId` yet prices against the active set. */
+export async function resolveRateSetId(
+  connection: SqlConnection,
+  pinnedRateSetId: string | null,
+): Promise<string | null> {
+  return pinnedRateSetId ?? readSetting(connection, 'activeRateSetId');
+}
+
 export async function getRateSetAvailability(
   connection: SqlConnection,
   pinnedRateSetId: string | null,
 ): Promise<RateSetAvailability> {
-  const rateSetId = pinnedRateSetId ?? (await readSetting(connection, 'activeRateSetId'));
+  const rateSetId = await resolveRateSetId(connection, pinnedRateSetId);
   const rateSet = (await selectRateSets(connection)).find(({ id }) => id === rateSetId);
   if (rateSet) {
     return { kind: 'ready', rateSet };

@@ -1,5 +1,6 @@
 import type { SurveyDetail } from '@/api';
 import { countPendingWork, type PendingWorkCount } from '@/core/database/deliveryState';
+import { selectFormDrafts } from '@/core/database/formDraftTable';
 import { selectSummaryOps, selectSurveyOps } from '@/core/database/opQueue';
 import { selectSurveyPhotoFiles } from '@/core/database/photoFileTable';
 import type { SqlConnection } from '@/core/database/sqlConnection';
@@ -9,9 +10,15 @@ import {
   type StoredSurvey,
 } from '@/core/database/surveyTable';
 import { groupBy } from '@/domain/groupBy';
-import type { LocalSurvey, LocalSurveySummary, SyncState } from '@/domain/localSurvey';
+import {
+  getReadOnlyReason,
+  type LocalSurvey,
+  type LocalSurveySummary,
+  type SyncState,
+} from '@/domain/localSurvey';
 import { omitDeletedRecords } from '@/domain/surveyRecords';
 import { applyOps, type SyncOp } from '@/domain/syncOps';
+import { resolveRateSetId } from '@/services/rates/rateQueries';
 
 export function applyPendingOps(
   { serverCopy, fallbackRateSetId, isVisible, conflictNotice }: StoredSurvey,
@@ -47,8 +54,11 @@ export async function getLocalSurvey(
   const survey = omitDeletedRecords(applyPendingOps(stored, ops));
   const files = await selectSurveyPhotoFiles(connection, [surveyId]);
   const localUris = new Map(files.map((file) => [file.photoId, file.localUri]));
+  const rateSetId = await resolveRateSetId(connection, survey.rateSetId);
+  const isEditable = getReadOnlyReason(survey) === null;
   return {
     ...survey,
+    formDrafts: isEditable ? await selectFormDrafts(connection, surveyId, rateSetId) : [],
     syncState: getSyncState(await countPendingWork(connection), surveyId),
     photos: survey.photos.map((photo) => ({ ...photo, localUri: localUris.get(photo.id) ?? null })),
   };

@@ -1,6 +1,6 @@
 import type { SurveyDetail, SurveyStatusPayload } from '@/api';
+import { deleteFormDraft } from '@/core/database/formDraftTable';
 import { enqueueOp, selectSurveyOps } from '@/core/database/opQueue';
-import { readSetting } from '@/core/database/settingsTable';
 import type { SqlConnection } from '@/core/database/sqlConnection';
 import { requireSurvey } from '@/core/database/surveyTable';
 import { getReadOnlyReason } from '@/domain/localSurvey';
@@ -12,6 +12,7 @@ import {
   type SurveyRecord,
 } from '@/domain/surveyRecords';
 import { applyOps, type SyncOp } from '@/domain/syncOps';
+import { resolveRateSetId } from '@/services/rates/rateQueries';
 import type { DeviceStorage } from '@/services/surveyor/deviceStorage';
 
 import { applyPendingOps } from './surveyQueries';
@@ -37,8 +38,7 @@ export class SurveyTransaction {
 
   async changeStatus(status: SurveyStatusPayload['status']): Promise<void> {
     const changedAt = this.storage.getCurrentTime().toISOString();
-    const rateSetId =
-      this.survey.rateSetId ?? (await readSetting(this.connection, 'activeRateSetId'));
+    const rateSetId = await resolveRateSetId(this.connection, this.survey.rateSetId);
     await this.addOp({
       id: this.storage.generateId(),
       entity: 'survey',
@@ -100,6 +100,7 @@ export class SurveyTransaction {
       createdAt: this.storage.getCurrentTime().toISOString(),
       payload: record,
     });
+    await deleteFormDraft(this.connection, record.id);
   }
 
   private async addOp(op: SyncOp): Promise<void> {

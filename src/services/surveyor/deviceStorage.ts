@@ -9,5 +9,5 @@ export interface DeviceStorage {
   generateId(): string;
   getCurrentTime(): Date;
   /** Refreshes the screens. A `surveyor` change also schedules a sync. */
-  notifyChanged(source: 'surveyor' | 'sync'): void;
+  notifyChanged(source: 'surveyor' | 'draft' | 'sync'): void;
 }

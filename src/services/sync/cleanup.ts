@@ -1,3 +1,4 @@
+import { selectSurveyIdsWithDrafts } from '@/core/database/formDraftTable';
 import {
   deletePhotoFileRow,
   type PhotoFile,
@@ -46,11 +47,13 @@ export function removeObsoleteData(storage: DeviceStorage): Promise<void> {
   });
 }
 
-/** Runs at sign-out. A survey with pending work stays for this user's next sign-in. */
+/** Runs at sign-out. A survey with pending work or a draft stays for this user's next sign-in. */
 export function purgeSyncedData(storage: DeviceStorage): Promise<void> {
   return storage.database.runTransaction(async (connection) => {
+    const idsWithDrafts = await selectSurveyIdsWithDrafts(connection);
     const syncedIds = (await listSyncedSurveys(connection)).map(({ id }) => id);
-    await removeSurveys(storage, connection, syncedIds);
+    const removableIds = syncedIds.filter((id) => !idsWithDrafts.includes(id));
+    await removeSurveys(storage, connection, removableIds);
     await deleteRateSetsExcept(connection, []);
     await writeSettings(connection, { pullCursor: 0, activeRateSetId: null, lastSyncedAt: null });
   });

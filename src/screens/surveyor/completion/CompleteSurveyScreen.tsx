@@ -7,6 +7,7 @@ import { type LoadedSurvey, SurveyLoader } from '@/components/sync/SurveyLoader'
 import { Notice } from '@/components/ui/Notice';
 import { listCompletionIssues } from '@/domain/completion';
 import type { SurveyorStackParams } from '@/screens/routes';
+import { FormDraftNotices } from '@/screens/surveyor/overview/components/FormDraftNotices';
 import { RepairTotals } from '@/screens/surveyor/overview/components/RepairTotals';
 import { ReturnComment } from '@/screens/surveyor/overview/components/ReturnComment';
 
@@ -31,10 +32,11 @@ function CompletionReview({ survey, referenceData, isReadOnly }: LoadedSurvey): 
       footer={!isReadOnly && mainAction}
     >
       <ScrollBody tabIndex={0}>
+        <FormDraftNotices survey={survey} />
         {firstIssue && (
           <BlockingIssues surveyId={survey.id} issues={issues} referenceData={referenceData} />
         )}
-        {!firstIssue && !isReadOnly && (
+        {!firstIssue && !isReadOnly && survey.formDrafts.length === 0 && (
           <Notice tone="success" title="Ready to complete.">
             Check the summary before you leave.
           </Notice>

@@ -9,6 +9,7 @@ import { SURVEY_TYPE_LABELS } from '@/domain/labels';
 import type { SurveyorStackParams } from '@/screens/routes';
 
 import { Checklist } from './components/Checklist';
+import { FormDraftNotices } from './components/FormDraftNotices';
 import { NoAccessVisits } from './components/NoAccessVisits';
 import { OverviewFooter } from './components/OverviewFooter';
 import { PropertyCard } from './components/PropertyCard';
@@ -25,6 +26,7 @@ function SurveyOverview({ survey, referenceData, isReadOnly }: LoadedSurvey): Re
       footer={<OverviewFooter survey={survey} isReadOnly={isReadOnly} />}
     >
       <ScrollBody>
+        <FormDraftNotices survey={survey} />
         <ReturnComment survey={survey} />
         <PropertyCard survey={survey} />
         <RecordShortcuts survey={survey} isReadOnly={isReadOnly} />

@@ -2,6 +2,7 @@ import { CommonActions, type NavigationAction } from '@react-navigation/native';
 
 import type { SurveySummary, SurveyType } from '@/api';
 import type { CompletionIssue } from '@/domain/completion';
+import type { FormDraft } from '@/domain/formDrafts';
 import type { SurveyorStackParams } from '@/screens/routes';
 
 const MAIN_ROUTES = {
@@ -33,5 +34,17 @@ export function buildIssueTarget(surveyId: string, issue: CompletionIssue): Navi
       return buildTarget('RoomList', { surveyId });
     case 'no_repairs':
       return buildTarget('RepairEditor', { surveyId });
+  }
+}
+
+export function buildDraftTarget(draft: FormDraft): NavigationAction {
+  const { id, surveyId, parentType, parentId } = draft;
+  switch (draft.entity) {
+    case 'repair_line':
+      return buildTarget('RepairEditor', { surveyId, parentType, parentId, repairLineId: id });
+    case 'hazard':
+      return buildTarget('HazardEditor', { surveyId, parentType, parentId, hazardId: id });
+    case 'no_access_visit':
+      return buildTarget('NoAccess', { surveyId, noAccessVisitId: id });
   }
 }

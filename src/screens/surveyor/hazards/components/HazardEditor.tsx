@@ -34,10 +34,11 @@ export function HazardEditor({
   parentId,
 }: SurveyorStackParams['HazardEditor']): ReactElement {
   const { survey, referenceData, isReadOnly } = useLoadedSurvey();
-  const { reference, record } = useEditedRecord('hazard', hazardId);
+  const { reference, record, restoredDraft } = useEditedRecord('hazard', hazardId);
   const form = useZodForm(
     hazardFormSchema,
-    record ?? { category, likelihood: undefined, urgency: undefined, description: '' },
+    restoredDraft?.values ??
+      record ?? { category, likelihood: undefined, urgency: undefined, description: '' },
   );
   const urgency = useWatch({ control: form.control, name: 'urgency' });
   const fieldProps = { control: form.control, disabled: isReadOnly };
@@ -50,9 +51,11 @@ export function HazardEditor({
     <RecordEditor
       reference={reference}
       record={record}
+      restoredDraft={restoredDraft}
       title={record ? 'Hazard' : 'Add hazard'}
       subject={record && `the hazard “${getHazardLabel(referenceData, record.category)}”`}
       form={form}
+      draftFields={{ parentType, parentId }}
       onSave={async (storage, values) => {
         await ensureParentFinding(storage, survey, parentId);
         await saveRecord(storage, reference, {

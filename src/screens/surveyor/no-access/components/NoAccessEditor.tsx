@@ -17,8 +17,11 @@ const REASON_OPTIONS = buildOptions(NO_ACCESS_REASON_LABELS);
 
 export function NoAccessEditor({ visitId }: { visitId?: string }): ReactElement {
   const { isReadOnly } = useLoadedSurvey();
-  const { reference, record } = useEditedRecord('no_access_visit', visitId);
-  const form = useZodForm(noAccessFormSchema, record ?? { reason: undefined, notes: '' });
+  const { reference, record, restoredDraft } = useEditedRecord('no_access_visit', visitId);
+  const form = useZodForm(
+    noAccessFormSchema,
+    restoredDraft?.values ?? record ?? { reason: undefined, notes: '' },
+  );
   const fieldProps = { control: form.control, disabled: isReadOnly };
   const visitTime = record && formatDate(record.recordedAt, 'dateTime');
 
@@ -26,6 +29,7 @@ export function NoAccessEditor({ visitId }: { visitId?: string }): ReactElement 
     <RecordEditor
       reference={reference}
       record={record}
+      restoredDraft={restoredDraft}
       title={record ? 'No-access visit' : 'No access'}
       subject={visitTime && `the visit of ${visitTime}`}
       form={form}

@@ -6,6 +6,7 @@ import { ScrollBody } from '@/components/layout/ScreenBody';
 import { SurveyFrame } from '@/components/sync/SurveyFrame';
 import { Button } from '@/components/ui/Button';
 import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
+import type { EditorEntity, FormDraft } from '@/domain/formDrafts';
 import { filterByParent } from '@/domain/recordParents';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { deleteRecord } from '@/services/survey-records/recordWrites';
@@ -18,6 +19,7 @@ import { PhotoField } from '../../photos/components/PhotoField';
 import { useCameraPermission } from '../../photos/hooks/useCameraPermission';
 import type { EditedRecord } from '../hooks/useEditedRecord';
 import { useEditorExit } from '../hooks/useEditorExit';
+import { useFormDraft } from '../hooks/useFormDraft';
 import { useLoadedSurvey } from '../hooks/useLoadedSurvey';
 import { useRecordMutation } from '../hooks/useRecordMutation';
 
@@ -27,14 +29,14 @@ const EDITOR_KINDS = {
   no_access_visit: { label: 'Visit', photoParentType: 'no_access' },
 } as const;
 
-interface RecordEditorProps<Input extends FieldValues, Output> extends EditedRecord<
-  keyof typeof EDITOR_KINDS
-> {
+interface RecordEditorProps<Input extends FieldValues, Output> extends EditedRecord<EditorEntity> {
   title: string;
   /** Names an existing record in its delete dialog. */
   subject: string | undefined;
   form: UseFormReturn<Input, unknown, Output>;
   onSave: (storage: DeviceStorage, values: Output) => Promise<void>;
+  /** What a draft needs besides the values of `form`. */
+  draftFields?: Pick<FormDraft, 'parentType' | 'parentId' | 'rate'>;
   /** Set when state outside `form` has changed. */
   hasOtherChanges?: boolean;
   /** Shown above the Save button. */
@@ -51,10 +53,12 @@ interface RecordEditorProps<Input extends FieldValues, Output> extends EditedRec
 export function RecordEditor<Input extends FieldValues, Output>({
   reference,
   record,
+  restoredDraft,
   title,
   subject,
   form,
   onSave,
+  draftFields,
   hasOtherChanges = false,
   footerSummary,
   step,
@@ -72,7 +76,8 @@ export function RecordEditor<Input extends FieldValues, Output>({
   const noun = label.toLowerCase();
   // Photos are stored as they are taken, so discarding a new record has to delete them.
   const draftPhotos = record ? [] : filterByParent(survey.photos, reference.id);
-  const hasChanges = isDirty || hasOtherChanges || draftPhotos.length > 0;
+  const hasChanges =
+    isDirty || hasOtherChanges || draftPhotos.length > 0 || restoredDraft !== undefined;
 
   const save = useRecordMutation(onSave);
   const photoDeletion = useRecordMutation(
@@ -80,11 +85,12 @@ export function RecordEditor<Input extends FieldValues, Output>({
     { onError: showError },
   );
 
-  const { isConfirmingDiscard, resumeEditing, closeEditor } = useEditorExit({
+  const { isConfirmingDiscard, isClosing, resumeEditing, closeEditor } = useEditorExit({
     hasChanges,
     isSaving: save.isPending,
     onStepBack,
   });
+  useFormDraft(form.control, { ...reference, ...draftFields }, hasChanges && !isClosing);
 
   function closeWithMessage(message: string): void {
     showMessage(message);

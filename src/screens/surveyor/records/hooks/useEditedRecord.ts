@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { FormDraft } from '@/domain/formDrafts';
 import {
   findRecord,
   type RecordEntity,
@@ -14,6 +15,8 @@ export interface EditedRecord<Entity extends RecordEntity> {
   reference: RecordReference<Entity>;
   /** The record as it was when the form opened. Undefined for a new one. */
   record: SurveyRecord<Entity> | undefined;
+  /** Input that was not saved before the app closed. */
+  restoredDraft: FormDraft | undefined;
 }
 
 /** A new record takes its id when the form opens, so a double tap on Save stores it once. */
@@ -28,6 +31,7 @@ export function useEditedRecord<Entity extends RecordEntity>(
     return {
       reference: { entity, surveyId: survey.id, id },
       record: findRecord(survey, entity, id),
+      restoredDraft: survey.formDrafts.find((draft) => draft.id === id),
     };
   });
   return editedRecord;

@@ -10,6 +10,7 @@ interface EditorExitOptions {
 
 interface EditorExit {
   isConfirmingDiscard: boolean;
+  isClosing: boolean;
   resumeEditing: () => void;
   /** Leaves the screen without confirmation. */
   closeEditor: () => void;
@@ -41,6 +42,7 @@ export function useEditorExit({ hasChanges, isSaving, onStepBack }: EditorExitOp
 
   return {
     isConfirmingDiscard: phase === 'confirming_discard',
+    isClosing: phase === 'closing',
     resumeEditing: () => setPhase('editing'),
     closeEditor: () => setPhase('closing'),
   };

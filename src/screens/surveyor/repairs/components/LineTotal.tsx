@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 
 import { FooterTotal } from '@/components/layout/FooterTotal';
 import { quantitySchema } from '@/domain/captureForms';
+import type { CopiedRate } from '@/domain/copiedRate';
 import { calculateLineTotal } from '@/domain/pricing';
 import { formatCalculation } from '@/domain/quantities';
 
-import type { CopiedRate } from '../copiedRate';
 import type { RepairFormControl } from '../repairFormControl';
 
 interface LineTotalProps {

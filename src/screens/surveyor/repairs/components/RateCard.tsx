@@ -5,11 +5,11 @@ import { Card } from '@/components/ui/Card';
 import { Link } from '@/components/ui/Link';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { CopiedRate } from '@/domain/copiedRate';
 import { formatPence } from '@/domain/formatting';
 import { formatPerUnit } from '@/domain/quantities';
 
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
-import type { CopiedRate } from '../copiedRate';
 
 interface RateCardProps {
   rate: CopiedRate;

@@ -3,37 +3,38 @@ import type { ScrollView } from 'react-native';
 
 import { useZodForm } from '@/components/forms/useZodForm';
 import { repairFormSchema } from '@/domain/captureForms';
+import { type CopiedRate, copyRate } from '@/domain/copiedRate';
 import type { SurveyorStackParams } from '@/screens/routes';
 import { saveRepairLine } from '@/services/survey-records/recordWrites';
 
+import { LineTotal } from './LineTotal';
+import { RateCard } from './RateCard';
+import { RatePicker } from './RatePicker';
+import { RepairFields } from './RepairFields';
 import { RecordEditor } from '../../records/components/RecordEditor';
 import { ensureParentFinding, findParentLabel } from '../../records/findingParents';
 import { useEditedRecord } from '../../records/hooks/useEditedRecord';
 import { useLoadedSurvey } from '../../records/hooks/useLoadedSurvey';
 import { useSurveyorNavigation } from '../../records/hooks/useSurveyorNavigation';
-import { type CopiedRate, copyRate } from '../copiedRate';
-import { LineTotal } from './LineTotal';
-import { RateCard } from './RateCard';
-import { RatePicker } from './RatePicker';
-import { RepairFields } from './RepairFields';
 
 export function RepairEditor(params: SurveyorStackParams['RepairEditor']): ReactElement {
   const { survey, referenceData } = useLoadedSurvey();
   const navigation = useSurveyorNavigation();
-  const { reference, record } = useEditedRecord('repair_line', params.repairLineId);
+  const { reference, record, restoredDraft } = useEditedRecord('repair_line', params.repairLineId);
   const { parentType = null, parentId = null } = record ?? params;
-  const [rate, setRate] = useState<CopiedRate | undefined>(record);
+  const [rate, setRate] = useState<CopiedRate | undefined>(restoredDraft?.rate ?? record);
   const [isChangingRate, setIsChangingRate] = useState(false);
   const [query, setQuery] = useState('');
   const scrollRef = useRef<ScrollView>(null);
   const form = useZodForm(
     repairFormSchema,
-    record ?? {
-      quantity: '1',
-      location: findParentLabel(survey, referenceData, parentId) ?? '',
-      priority: 'routine',
-      notes: '',
-    },
+    restoredDraft?.values ??
+      record ?? {
+        quantity: '1',
+        location: findParentLabel(survey, referenceData, parentId) ?? '',
+        priority: 'routine',
+        notes: '',
+      },
     'onChange',
   );
   const { isDirty } = form.formState;
@@ -42,7 +43,7 @@ export function RepairEditor(params: SurveyorStackParams['RepairEditor']): React
     if (isChangingRate) {
       return () => setIsChangingRate(false);
     }
-    return rate && !record && !isDirty ? () => setRate(undefined) : undefined;
+    return rate && !record && !restoredDraft && !isDirty ? () => setRate(undefined) : undefined;
   }
 
   function openHazardEditor(): void {
@@ -57,10 +58,12 @@ export function RepairEditor(params: SurveyorStackParams['RepairEditor']): React
     <RecordEditor
       reference={reference}
       record={record}
+      restoredDraft={restoredDraft}
       title={record ? 'Repair' : 'Add repair'}
       subject={record && `repair ${record.code}`}
       form={form}
       scrollRef={scrollRef}
+      draftFields={{ parentType: params.parentType, parentId: params.parentId, rate }}
       hasOtherChanges={rate?.rateItemId !== record?.rateItemId}
       onSave={async (storage, values) => {
         if (!rate) {
