@@ -20,7 +20,7 @@ function createNativeProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeTests.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/screens/setUpNativeTests.ts'],
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
   };
 }

@@ -3,10 +3,10 @@ import { Linking } from 'react-native';
 
 import { BrowserSurveysScreen } from '@/screens/browser-surveys/BrowserSurveysScreen';
 import { createSessionStore } from '@/services/session/sessionStore';
-import { buildProperty, buildSurvey } from '@test/builders';
-import { createFakeDependencies } from '@test/fakeDependencies';
-import { buildSession, getActiveSession } from '@test/sessions';
-import { createStubApi, ErrorReply, NETWORK_ERROR } from '@test/stubApi';
+import { buildSession, getActiveSession } from '@test/builders/sessions';
+import { buildProperty, buildSurvey } from '@test/builders/surveys';
+import { createFakeDependencies } from '@test/fakes/fakeDependencies';
+import { createStubApi, ErrorReply, NETWORK_ERROR } from '@test/fakes/stubApi';
 
 import { App } from './App';
 

@@ -9,8 +9,8 @@ import {
 } from '@/api';
 import type { Client } from '@/api/client';
 import type { RecordEntity, SurveyRecord } from '@/domain/surveyRecords';
-import { buildRecord } from '@test/builders';
-import { buildJpegBytes } from '@test/fakePhotoFileStore';
+import { buildRecord } from '@test/builders/surveys';
+import { buildJpegBytes } from '@test/fakes/fakePhotoFileStore';
 import type { TestOrganisation } from '@test/real-server/testOrganisation';
 
 /** Arranges a surveyor's work by pushing the ops that a device would. */

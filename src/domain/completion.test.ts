@@ -1,4 +1,4 @@
-import { buildSurvey, REFERENCE_DATA } from '@test/builders';
+import { buildSurvey, REFERENCE_DATA } from '@test/builders/surveys';
 import cases from '@test/sharedRuleCases.json';
 
 import { describeCompletionIssue, listCompletionIssues } from './completion';

@@ -1,5 +1,5 @@
-import { buildRecord, buildSurvey } from '@test/builders';
-import { buildHazardCase, buildStep } from '@test/hazardCaseBuilders';
+import { buildHazardCase, buildStep } from '@test/builders/hazardCases';
+import { buildRecord, buildSurvey } from '@test/builders/surveys';
 
 import { describeDampRooms, describeDeadline } from './hazardCases';
 

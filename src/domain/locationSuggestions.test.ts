@@ -1,4 +1,4 @@
-import { buildRecord, buildSurvey } from '@test/builders';
+import { buildRecord, buildSurvey } from '@test/builders/surveys';
 
 import { suggestRepairLocations, suggestRoomNames } from './locationSuggestions';
 

@@ -1,4 +1,4 @@
-import { buildProperty, buildSurvey } from '@test/builders';
+import { buildProperty, buildSurvey } from '@test/builders/surveys';
 
 import { getOpenReturnComment, groupSurveysByTab, matchesSearch } from './surveyTabs';
 

@@ -1,10 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/pressButton';
-import { renderSignedIn } from '@test/renderSignedIn';
-import { buildSession } from '@test/sessions';
-import { createDeviceWithSurvey } from '@test/surveyorActions';
+import { buildSession } from '@test/builders/sessions';
+import { pressButton } from '@test/screens/pressButton';
+import { renderSignedIn } from '@test/screens/renderSignedIn';
+import { createDeviceWithSurvey } from '@test/screens/surveyorActions';
 
 import { SurveyorNavigator } from './SurveyorNavigator';
 

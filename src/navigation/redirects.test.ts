@@ -1,4 +1,4 @@
-import { buildSession } from '@test/sessions';
+import { buildSession } from '@test/builders/sessions';
 
 import { resolvePath } from './redirects';
 

@@ -8,12 +8,12 @@ import {
 } from '@/services/survey-records/recordWrites';
 import { completeSurvey, startSurvey } from '@/services/survey-records/surveyStatus';
 
-import { RECORD_FIELDS } from '../builders';
-import { listComparableRecords } from '../comparableRecords';
-import { type ServerProcess, startServerProcess } from '../real-server/serverProcess';
-import { signInDevice } from '../setUpDevice';
-import { dropResponse } from '../testNetwork';
 import { createFakeTarget, createRealTarget } from './contractTargets';
+import { RECORD_FIELDS } from '../builders/surveys';
+import { listComparableRecords } from '../device/comparableRecords';
+import { signInDevice } from '../device/setUpDevice';
+import { dropResponse } from '../device/testNetwork';
+import { type ServerProcess, startServerProcess } from '../real-server/serverProcess';
 
 let serverProcess: ServerProcess;
 

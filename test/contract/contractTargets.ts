@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { RateItemPage, SurveyType } from '@/api';
 
+import type { RequestHandler } from '../device/testNetwork';
 import { FakeServer } from '../fake-server/fakeServer';
 import { createHttpHandler } from '../real-server/httpHandler';
 import { TestOrganisation, type TestSession } from '../real-server/testOrganisation';
-import type { RequestHandler } from '../testNetwork';
 
 /** A server with one signed-in surveyor, and the administrator's actions on it. */
 export interface ContractTarget extends TestSession {

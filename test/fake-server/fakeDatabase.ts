@@ -4,7 +4,13 @@ import type { PullResponse, RateItemPage, RateItemSummary, SurveyDetail, UserPro
 import type { RecordEntity, SurveyRecord } from '@/domain/surveyRecords';
 import { applyOps, type SyncOp } from '@/domain/syncOps';
 
-import { buildRateItem, buildRecord, buildSurvey, RECORDED_AT, REFERENCE_DATA } from '../builders';
+import {
+  buildRateItem,
+  buildRecord,
+  buildSurvey,
+  RECORDED_AT,
+  REFERENCE_DATA,
+} from '../builders/surveys';
 
 const PULL_PAGE_SIZE = 100;
 

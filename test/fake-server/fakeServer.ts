@@ -4,11 +4,11 @@ import { join } from 'node:path';
 
 import { findRecord } from '@/domain/surveyRecords';
 
-import { SURVEYOR } from '../builders';
-import { readPushRequest, type TestRequest, type TestResponse } from '../testNetwork';
 import { FakeDatabase } from './fakeDatabase';
 import { handlePush } from './fakePush';
 import { listVerbatimRecordIds, omitRecords } from './omittedRecords';
+import { SURVEYOR } from '../builders/surveys';
+import { readPushRequest, type TestRequest, type TestResponse } from '../device/testNetwork';
 
 const photoRootDirectory = mkdtempSync(join(tmpdir(), 'gable-fake-server-'));
 

@@ -1,4 +1,4 @@
-import type { RequestHandler, TestRequest } from '../testNetwork';
+import type { RequestHandler, TestRequest } from '../device/testNetwork';
 
 function buildBody({ body, upload }: TestRequest): RequestInit['body'] {
   if (!upload) {

@@ -1,10 +1,10 @@
 import { deleteSession } from '@/api';
 
-import type { TestDevice } from '../testDevice';
-import { dropRequest, dropResponse, type NetworkFault, respondWith } from '../testNetwork';
 import { performAdministratorAction } from './administratorActions';
 import type { SimulationState } from './simulationState';
 import { editRandomSurvey } from './surveyorActions';
+import type { TestDevice } from '../device/testDevice';
+import { dropRequest, dropResponse, type NetworkFault, respondWith } from '../device/testNetwork';
 
 const STEP_COUNT = 80;
 const ONE_DAY_MS = 24 * 60 * 60_000;

@@ -3,11 +3,11 @@ import { isDeepStrictEqual } from 'node:util';
 import { getPhoto, type SurveyDetail } from '@/api';
 import { calculateLineTotal } from '@/domain/pricing';
 
-import { listComparableRecords } from '../comparableRecords';
-import { buildJpegBytes } from '../fakePhotoFileStore';
 import { runSimulation } from './runSimulation';
 import { createSimulationState, type SavedWrite, type SimulationState } from './simulationState';
 import { listDeviceRecords } from './surveyorActions';
+import { listComparableRecords } from '../device/comparableRecords';
+import { buildJpegBytes } from '../fakes/fakePhotoFileStore';
 import { type ServerProcess, startServerProcess } from '../real-server/serverProcess';
 
 const [firstSeed, lastSeed = firstSeed] = (process.env.SIMULATION_SEEDS ?? '1-10')

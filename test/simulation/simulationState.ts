@@ -1,12 +1,12 @@
 import type { SurveyDetail } from '@/api';
 import type { SurveyRecord } from '@/domain/surveyRecords';
 
-import { listComparableRecords } from '../comparableRecords';
+import { SeededRandom } from './seededRandom';
+import { listComparableRecords } from '../device/comparableRecords';
+import { TestDevice } from '../device/testDevice';
+import type { RequestHandler, TestRequest } from '../device/testNetwork';
 import { createHttpHandler } from '../real-server/httpHandler';
 import { TestOrganisation, type TestSession } from '../real-server/testOrganisation';
-import { TestDevice } from '../testDevice';
-import type { RequestHandler, TestRequest } from '../testNetwork';
-import { SeededRandom } from './seededRandom';
 
 /** A record, or its tombstone, as a surveyor saw it straight after saving. */
 export interface SavedWrite {

@@ -16,11 +16,11 @@ import * as writes from '@/services/survey-records/recordWrites';
 import { applyPendingOps } from '@/services/survey-records/surveyQueries';
 import { completeSurvey } from '@/services/survey-records/surveyStatus';
 
-import { RECORD_FIELDS } from '../builders';
-import { listComparableRecords } from '../comparableRecords';
-import type { TestDevice } from '../testDevice';
 import type { SeededRandom } from './seededRandom';
 import type { SimulationState } from './simulationState';
+import { RECORD_FIELDS } from '../builders/surveys';
+import { listComparableRecords } from '../device/comparableRecords';
+import type { TestDevice } from '../device/testDevice';
 
 interface EditContext {
   random: SeededRandom;

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/screens/pressButton';
 
 import { DateField } from './DateField';
 

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 
-import { createFakeDependencies } from '@test/fakeDependencies';
-import { renderSignedIn } from '@test/renderSignedIn';
-import { buildSession } from '@test/sessions';
-import { createStubApi } from '@test/stubApi';
+import { buildSession } from '@test/builders/sessions';
+import { createFakeDependencies } from '@test/fakes/fakeDependencies';
+import { createStubApi } from '@test/fakes/stubApi';
+import { renderSignedIn } from '@test/screens/renderSignedIn';
 
 import { ScreenFrame } from './ScreenFrame';
 

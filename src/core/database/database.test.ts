@@ -1,4 +1,4 @@
-import { createSqlJsConnection, createSqlJsDatabase } from '@test/sqlJsConnection';
+import { createSqlJsConnection, createSqlJsDatabase } from '@test/fakes/sqlJsConnection';
 
 import { Database } from './database';
 

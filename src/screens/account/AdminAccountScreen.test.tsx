@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderAdminScreen } from '@test/renderAdminScreen';
+import { renderAdminScreen } from '@test/screens/renderAdminScreen';
 
 import { AdminAccountScreen } from './AdminAccountScreen';
 

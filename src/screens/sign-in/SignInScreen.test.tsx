@@ -3,9 +3,9 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { AppProviders } from '@/components/providers/AppProviders';
 import { SessionScope } from '@/components/providers/SessionScope';
 import { createSessionStore } from '@/services/session/sessionStore';
-import { createFakeDependencies } from '@test/fakeDependencies';
-import { buildSession } from '@test/sessions';
-import { createStubApi, ErrorReply, NETWORK_ERROR } from '@test/stubApi';
+import { buildSession } from '@test/builders/sessions';
+import { createFakeDependencies } from '@test/fakes/fakeDependencies';
+import { createStubApi, ErrorReply, NETWORK_ERROR } from '@test/fakes/stubApi';
 
 import { SignInScreen } from './SignInScreen';
 

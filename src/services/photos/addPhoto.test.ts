@@ -1,4 +1,4 @@
-import { setUpDevice } from '@test/setUpDevice';
+import { setUpDevice } from '@test/device/setUpDevice';
 
 const POSITION = { lat: 53.82, lng: -1.54 };
 

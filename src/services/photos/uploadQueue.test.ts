@@ -1,7 +1,7 @@
 import { deleteRecord, updateRecord } from '@/services/survey-records/recordWrites';
-import { buildJpegBytes } from '@test/fakePhotoFileStore';
-import { setUpDevice } from '@test/setUpDevice';
-import { dropRequest, dropResponse } from '@test/testNetwork';
+import { setUpDevice } from '@test/device/setUpDevice';
+import { dropRequest, dropResponse } from '@test/device/testNetwork';
+import { buildJpegBytes } from '@test/fakes/fakePhotoFileStore';
 
 it('uploads the bytes of a photo', async () => {
   const { server, device, surveyId } = await setUpDevice();

@@ -1,6 +1,6 @@
 import { saveRepairLine } from '@/services/survey-records/recordWrites';
-import { RECORD_FIELDS } from '@test/builders';
-import { setUpDevice } from '@test/setUpDevice';
+import { RECORD_FIELDS } from '@test/builders/surveys';
+import { setUpDevice } from '@test/device/setUpDevice';
 
 import { searchRateItems } from './rateQueries';
 

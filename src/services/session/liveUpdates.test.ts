@@ -1,5 +1,5 @@
-import { createFakeDependencies } from '@test/fakeDependencies';
-import { createStubApi } from '@test/stubApi';
+import { createFakeDependencies } from '@test/fakes/fakeDependencies';
+import { createStubApi } from '@test/fakes/stubApi';
 
 import { connectLiveUpdates } from './liveUpdates';
 

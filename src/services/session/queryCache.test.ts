@@ -1,9 +1,9 @@
 import { MutationObserver, QueryObserver } from '@tanstack/react-query';
 
 import { RequestFailure } from '@/core/transport/requestFailure';
-import { createFakeDependencies } from '@test/fakeDependencies';
-import { buildSession, createSignedInStore, getActiveSession } from '@test/sessions';
-import { createStubApi } from '@test/stubApi';
+import { buildSession, createSignedInStore, getActiveSession } from '@test/builders/sessions';
+import { createFakeDependencies } from '@test/fakes/fakeDependencies';
+import { createStubApi } from '@test/fakes/stubApi';
 
 import { createQueryClient, invalidateOnLiveUpdates } from './queryCache';
 

@@ -1,9 +1,9 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { listUsers } from '@/api';
-import { createFakeDependencies } from '@test/fakeDependencies';
-import { buildSession, createSignedInStore, getActiveSession } from '@test/sessions';
-import { createStubApi, ErrorReply, NETWORK_ERROR } from '@test/stubApi';
+import { buildSession, createSignedInStore, getActiveSession } from '@test/builders/sessions';
+import { createFakeDependencies } from '@test/fakes/fakeDependencies';
+import { createStubApi, ErrorReply, NETWORK_ERROR } from '@test/fakes/stubApi';
 
 import { createSessionStore } from './sessionStore';
 

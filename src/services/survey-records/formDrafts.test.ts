@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { copyRate } from '@/domain/copiedRate';
-import { setUpDevice } from '@test/setUpDevice';
+import { setUpDevice } from '@test/device/setUpDevice';
 
 import { saveFormDraft } from './formDrafts';
 

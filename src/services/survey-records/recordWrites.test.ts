@@ -1,6 +1,6 @@
 import { getElementFindingId } from '@/domain/surveyRecords';
-import { RECORD_FIELDS } from '@test/builders';
-import { setUpDevice } from '@test/setUpDevice';
+import { RECORD_FIELDS } from '@test/builders/surveys';
+import { setUpDevice } from '@test/device/setUpDevice';
 
 import { deleteRecord, saveElementFinding, saveRecord, saveRepairLine } from './recordWrites';
 import { completeSurvey } from './surveyStatus';

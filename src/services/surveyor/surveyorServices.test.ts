@@ -1,7 +1,7 @@
 import { selectRateSets } from '@/core/database/rateTables';
-import { SURVEYOR } from '@test/builders';
+import { SURVEYOR } from '@test/builders/surveys';
+import { setUpDevice } from '@test/device/setUpDevice';
 import { FakeServer } from '@test/fake-server/fakeServer';
-import { setUpDevice } from '@test/setUpDevice';
 
 it('ends the session of a deactivated user at the next sync', async () => {
   const { server, device } = await setUpDevice();

@@ -1,4 +1,4 @@
-import { setUpDevice } from '@test/setUpDevice';
+import { setUpDevice } from '@test/device/setUpDevice';
 
 import { discardPendingItem, discardSurvey } from './discard';
 

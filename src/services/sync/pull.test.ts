@@ -1,8 +1,8 @@
 import { searchRateItems } from '@/services/rates/rateQueries';
+import { setUpDevice, signInDevice } from '@test/device/setUpDevice';
+import type { TestDevice } from '@test/device/testDevice';
+import { dropRequest } from '@test/device/testNetwork';
 import { FakeServer } from '@test/fake-server/fakeServer';
-import { setUpDevice, signInDevice } from '@test/setUpDevice';
-import type { TestDevice } from '@test/testDevice';
-import { dropRequest } from '@test/testNetwork';
 
 const PULL_PATH = '/sync/pull';
 

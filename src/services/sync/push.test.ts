@@ -1,8 +1,8 @@
 import { deleteRecord, saveRecord } from '@/services/survey-records/recordWrites';
 import { completeSurvey, startSurvey } from '@/services/survey-records/surveyStatus';
-import { RECORD_FIELDS } from '@test/builders';
-import { setUpDevice } from '@test/setUpDevice';
-import { dropRequest, dropResponse, readPushRequest, respondWith } from '@test/testNetwork';
+import { RECORD_FIELDS } from '@test/builders/surveys';
+import { setUpDevice } from '@test/device/setUpDevice';
+import { dropRequest, dropResponse, readPushRequest, respondWith } from '@test/device/testNetwork';
 
 const PUSH_PATH = '/sync/push';
 

@@ -1,8 +1,8 @@
 import { selectRateSets } from '@/core/database/rateTables';
 import { getRateSetAvailability } from '@/services/rates/rateQueries';
 import { startSurvey } from '@/services/survey-records/surveyStatus';
-import { setUpDevice } from '@test/setUpDevice';
-import { dropResponse } from '@test/testNetwork';
+import { setUpDevice } from '@test/device/setUpDevice';
+import { dropResponse } from '@test/device/testNetwork';
 
 async function setUpRates() {
   const { server, device, surveyId } = await setUpDevice();

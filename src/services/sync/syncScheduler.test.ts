@@ -1,6 +1,6 @@
 import { readSetting } from '@/core/database/settingsTable';
-import { setUpDevice } from '@test/setUpDevice';
-import { dropRequest, withholdResponse } from '@test/testNetwork';
+import { setUpDevice } from '@test/device/setUpDevice';
+import { dropRequest, withholdResponse } from '@test/device/testNetwork';
 
 const PUSH_PATH = '/sync/push';
 

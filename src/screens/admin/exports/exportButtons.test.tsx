@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { createUnreachableFailure } from '@/core/transport/requestFailure';
-import { renderAdminScreen } from '@test/renderAdminScreen';
+import { renderAdminScreen } from '@test/screens/renderAdminScreen';
 
 import { ExportCsvButton } from './components/ExportCsvButton';
 import { ExportReportButton } from './components/ExportReportButton';

@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
 
 import type { HazardCaseDetail, HazardCaseOverview } from '@/api';
-import { buildRecord, buildSurvey, RECORDED_AT } from '@test/builders';
-import { buildHazardCase, buildStep } from '@test/hazardCaseBuilders';
-import { pressButton } from '@test/pressButton';
-import { renderAdminScreen } from '@test/renderAdminScreen';
-import { NETWORK_ERROR } from '@test/stubApi';
+import { buildHazardCase, buildStep } from '@test/builders/hazardCases';
+import { buildRecord, buildSurvey, RECORDED_AT } from '@test/builders/surveys';
+import { NETWORK_ERROR } from '@test/fakes/stubApi';
+import { pressButton } from '@test/screens/pressButton';
+import { renderAdminScreen } from '@test/screens/renderAdminScreen';
 
 import { EmergencyBanner } from './components/EmergencyBanner';
 import { SevereDampCard } from './components/SevereDampCard';

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildProperty, buildSurvey } from '@test/builders';
-import { chooseFile } from '@test/chooseFile';
-import { buildPropertyImportReport } from '@test/importReportBuilders';
-import { pressButton } from '@test/pressButton';
-import { renderAdminScreen } from '@test/renderAdminScreen';
-import { ErrorReply, NETWORK_ERROR, type StubResponses } from '@test/stubApi';
+import { buildPropertyImportReport } from '@test/builders/importReports';
+import { buildProperty, buildSurvey } from '@test/builders/surveys';
+import { ErrorReply, NETWORK_ERROR, type StubResponses } from '@test/fakes/stubApi';
+import { chooseFile } from '@test/screens/chooseFile';
+import { pressButton } from '@test/screens/pressButton';
+import { renderAdminScreen } from '@test/screens/renderAdminScreen';
 
 import { propertyRoutes } from './routes';
 

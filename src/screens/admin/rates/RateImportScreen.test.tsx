@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { chooseFile } from '@test/chooseFile';
-import { buildRateImportReport } from '@test/importReportBuilders';
-import { pressButton } from '@test/pressButton';
-import { renderAdminScreen } from '@test/renderAdminScreen';
-import { ErrorReply, NETWORK_ERROR, type StubResponses } from '@test/stubApi';
+import { buildRateImportReport } from '@test/builders/importReports';
+import { ErrorReply, NETWORK_ERROR, type StubResponses } from '@test/fakes/stubApi';
+import { chooseFile } from '@test/screens/chooseFile';
+import { pressButton } from '@test/screens/pressButton';
+import { renderAdminScreen } from '@test/screens/renderAdminScreen';
 
 import { rateRoutes } from './routes';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { renderAdminScreen } from '@test/renderAdminScreen';
-import { NETWORK_ERROR } from '@test/stubApi';
+import { NETWORK_ERROR } from '@test/fakes/stubApi';
+import { renderAdminScreen } from '@test/screens/renderAdminScreen';
 
 import { renewalRoutes } from './routes';
 

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildSurvey, SURVEYOR } from '@test/builders';
-import { pressButton } from '@test/pressButton';
-import { renderAdminScreen } from '@test/renderAdminScreen';
-import { ErrorReply } from '@test/stubApi';
+import { buildSurvey, SURVEYOR } from '@test/builders/surveys';
+import { ErrorReply } from '@test/fakes/stubApi';
+import { pressButton } from '@test/screens/pressButton';
+import { renderAdminScreen } from '@test/screens/renderAdminScreen';
 
 import { surveyRoutes } from './routes';
 

@@ -3,10 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { RejectedWork, SurveyDetail, SurveyReview } from '@/api';
-import { buildRecord, buildSurvey, RECORDED_AT, REFERENCE_DATA, SURVEYOR } from '@test/builders';
-import { pressButton } from '@test/pressButton';
-import { renderAdminScreen } from '@test/renderAdminScreen';
-import { ErrorReply } from '@test/stubApi';
+import {
+  buildRecord,
+  buildSurvey,
+  RECORDED_AT,
+  REFERENCE_DATA,
+  SURVEYOR,
+} from '@test/builders/surveys';
+import { ErrorReply } from '@test/fakes/stubApi';
+import { pressButton } from '@test/screens/pressButton';
+import { renderAdminScreen } from '@test/screens/renderAdminScreen';
 
 import { surveyRoutes } from './routes';
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { UserSummary } from '@/api';
-import { renderAdminScreen } from '@test/renderAdminScreen';
-import { buildSession } from '@test/sessions';
-import { ErrorReply, type StubResponses } from '@test/stubApi';
+import { buildSession } from '@test/builders/sessions';
+import { ErrorReply, type StubResponses } from '@test/fakes/stubApi';
+import { renderAdminScreen } from '@test/screens/renderAdminScreen';
 
 import { userRoutes } from './routes';
 

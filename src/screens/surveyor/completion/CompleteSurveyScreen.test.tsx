@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/pressButton';
-import { createDeviceWithSurvey, pressTab, renderSurveyOverview } from '@test/surveyorActions';
+import { pressButton } from '@test/screens/pressButton';
+import {
+  createDeviceWithSurvey,
+  pressTab,
+  renderSurveyOverview,
+} from '@test/screens/surveyorActions';
 
 describe('Complete survey', () => {
   it('blocks completion and names a severe room that has no photo', async () => {

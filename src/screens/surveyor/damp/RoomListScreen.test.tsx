@@ -3,8 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import type { DampFindingRecord } from '@/api';
-import { pressButton } from '@test/pressButton';
-import { enterText, pressTile, renderCaptureScreen, selectOption } from '@test/renderCaptureScreen';
+import { pressButton } from '@test/screens/pressButton';
+import {
+  enterText,
+  pressTile,
+  renderCaptureScreen,
+  selectOption,
+} from '@test/screens/renderCaptureScreen';
 
 function renderRoom(fields: Partial<DampFindingRecord> = {}) {
   return renderCaptureScreen('RoomList', {

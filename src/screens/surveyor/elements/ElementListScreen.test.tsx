@@ -1,9 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { RECORDED_AT } from '@test/builders';
-import { pressButton } from '@test/pressButton';
-import { attachPhoto, enterText, pressTile, renderCaptureScreen } from '@test/renderCaptureScreen';
-import { pressTab } from '@test/surveyorActions';
+import { RECORDED_AT } from '@test/builders/surveys';
+import { pressButton } from '@test/screens/pressButton';
+import {
+  attachPhoto,
+  enterText,
+  pressTile,
+  renderCaptureScreen,
+} from '@test/screens/renderCaptureScreen';
+import { pressTab } from '@test/screens/surveyorActions';
 
 function renderElement(elementKey: string) {
   return renderCaptureScreen('ElementList', { arrange: () => ({ elementKey }) });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/pressButton';
-import { enterText, renderCaptureScreen } from '@test/renderCaptureScreen';
+import { pressButton } from '@test/screens/pressButton';
+import { enterText, renderCaptureScreen } from '@test/screens/renderCaptureScreen';
 
 const mockOnRowRender = jest.fn();
 

@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/screens/pressButton';
 import {
   attachPhoto,
   enterText,
   pressTile,
   renderCaptureScreen,
   selectOption,
-} from '@test/renderCaptureScreen';
+} from '@test/screens/renderCaptureScreen';
 
 async function fillHazardExceptUrgency() {
   await selectOption('Category', 'electrical_hazards');

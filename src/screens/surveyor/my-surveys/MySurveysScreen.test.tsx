@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildProperty } from '@test/builders';
-import { pressButton } from '@test/pressButton';
-import { createSurveyorDevice, renderSurveyorApp } from '@test/renderSurveyorApp';
-import { createDeviceWithSurvey, pressTab, pullToRefresh } from '@test/surveyorActions';
-import { dropRequest, withholdResponse } from '@test/testNetwork';
+import { buildProperty } from '@test/builders/surveys';
+import { dropRequest, withholdResponse } from '@test/device/testNetwork';
+import { pressButton } from '@test/screens/pressButton';
+import { createSurveyorDevice, renderSurveyorApp } from '@test/screens/renderSurveyorApp';
+import { createDeviceWithSurvey, pressTab, pullToRefresh } from '@test/screens/surveyorActions';
 
 describe('My surveys', () => {
   it('says when no surveys are assigned', async () => {

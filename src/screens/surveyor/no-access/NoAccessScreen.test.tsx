@@ -1,5 +1,5 @@
-import { pressButton } from '@test/pressButton';
-import { attachPhoto, pressTile, renderCaptureScreen } from '@test/renderCaptureScreen';
+import { pressButton } from '@test/screens/pressButton';
+import { attachPhoto, pressTile, renderCaptureScreen } from '@test/screens/renderCaptureScreen';
 
 it('records a visit and its photo without starting the survey', async () => {
   const { expectStored } = await renderCaptureScreen('NoAccess');

@@ -1,9 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '@test/pressButton';
-import { pressTile } from '@test/renderCaptureScreen';
-import { renderSurveyorApp } from '@test/renderSurveyorApp';
-import { createDeviceWithSurvey, pullToRefresh, renderSurveyOverview } from '@test/surveyorActions';
+import { pressButton } from '@test/screens/pressButton';
+import { pressTile } from '@test/screens/renderCaptureScreen';
+import { renderSurveyorApp } from '@test/screens/renderSurveyorApp';
+import {
+  createDeviceWithSurvey,
+  pullToRefresh,
+  renderSurveyOverview,
+} from '@test/screens/surveyorActions';
 
 async function renderReturnedSurvey() {
   const { device, server, surveyId } = createDeviceWithSurvey({ status: 'completed' });

@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/pressButton';
-import { attachPhoto, enterText, renderCaptureScreen, takePhoto } from '@test/renderCaptureScreen';
+import { pressButton } from '@test/screens/pressButton';
+import {
+  attachPhoto,
+  enterText,
+  renderCaptureScreen,
+  takePhoto,
+} from '@test/screens/renderCaptureScreen';
 
 async function renderOpenPhoto(status: 'in_progress' | 'completed' = 'in_progress') {
   const rendered = await renderCaptureScreen('PhotoList', {

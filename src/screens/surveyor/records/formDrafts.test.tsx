@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/pressButton';
+import { pressButton } from '@test/screens/pressButton';
 import {
   attachPhoto,
   enterText,
   pressTile,
   renderCaptureScreen,
   selectOption,
-} from '@test/renderCaptureScreen';
-import { renderSurveyOverview } from '@test/surveyorActions';
+} from '@test/screens/renderCaptureScreen';
+import { renderSurveyOverview } from '@test/screens/surveyorActions';
 
 async function restartApp(rendered: Awaited<ReturnType<typeof renderCaptureScreen>>, tab?: RegExp) {
   await rendered.expectStored({ formDrafts: [{}] });

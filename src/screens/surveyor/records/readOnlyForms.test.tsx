@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderCaptureScreen } from '@test/renderCaptureScreen';
+import { renderCaptureScreen } from '@test/screens/renderCaptureScreen';
 
 it.each([
   ['RoomList', 'damp_finding', 'dampFindingId'],

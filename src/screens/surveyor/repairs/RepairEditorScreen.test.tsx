@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/pressButton';
-import { enterText, pressTile, renderCaptureScreen } from '@test/renderCaptureScreen';
-import { dropRequest } from '@test/testNetwork';
+import { dropRequest } from '@test/device/testNetwork';
+import { pressButton } from '@test/screens/pressButton';
+import { enterText, pressTile, renderCaptureScreen } from '@test/screens/renderCaptureScreen';
 
 async function renderNewRepair() {
   const rendered = await renderCaptureScreen('RepairList', {

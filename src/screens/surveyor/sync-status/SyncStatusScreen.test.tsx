@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { MAX_ATTEMPT_COUNT } from '@/core/database/deliveryState';
-import { pressButton } from '@test/pressButton';
-import { renderSurveyorApp } from '@test/renderSurveyorApp';
-import { createDeviceWithSurvey, pressTab } from '@test/surveyorActions';
-import { TestDevice } from '@test/testDevice';
-import { dropRequest } from '@test/testNetwork';
+import { TestDevice } from '@test/device/testDevice';
+import { dropRequest } from '@test/device/testNetwork';
+import { pressButton } from '@test/screens/pressButton';
+import { renderSurveyorApp } from '@test/screens/renderSurveyorApp';
+import { createDeviceWithSurvey, pressTab } from '@test/screens/surveyorActions';
 
 /** Opens Sync status offline, on a device that holds one pending hazard. */
 async function renderWithPendingHazard({ status = 'in_progress', failedAttemptCount = 0 } = {}) {

@@ -1,5 +1,5 @@
-import type { FakeDependencies } from './fakeDependencies';
 import { pressButton } from './pressButton';
+import type { FakeDependencies } from '../fakes/fakeDependencies';
 
 export async function chooseFile({ documentPicker }: FakeDependencies, byteCount = 100) {
   documentPicker.pickSpreadsheet.mockResolvedValue({

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { HazardCaseDetail, HazardCaseStep } from '@/api';
 
-import { buildProperty, buildRecord, RECORDED_AT } from './builders';
+import { buildProperty, buildRecord, RECORDED_AT } from './surveys';
 
 export function buildStep(fields: Partial<HazardCaseStep> = {}): HazardCaseStep {
   return { name: 'madeSafe', dueAt: null, dueDate: null, completedAt: null, ...fields };

@@ -1,7 +1,7 @@
 import type { SurveyDetail } from '@/api';
 
-import { FakeServer } from './fake-server/fakeServer';
 import { TestDevice } from './testDevice';
+import { FakeServer } from '../fake-server/fakeServer';
 
 const openDevices: TestDevice[] = [];
 

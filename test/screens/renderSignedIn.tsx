@@ -7,7 +7,7 @@ import { SessionScope } from '@/components/providers/SessionScope';
 import type { AppDependencies } from '@/core/dependencies';
 import { useSessionState } from '@/hooks/useSessionStore';
 
-import { createSignedInStore } from './sessions';
+import { createSignedInStore } from '../builders/sessions';
 
 function SignedInScope({ children }: PropsWithChildren) {
   const state = useSessionState();

@@ -4,7 +4,7 @@ import type { Database as SqlJsDatabase } from 'sql.js';
 
 import { FakePhotoFileStore } from './fakePhotoFileStore';
 import { createSqlJsConnection, createSqlJsDatabase } from './sqlJsConnection';
-import type { TestNetwork } from './testNetwork';
+import type { TestNetwork } from '../device/testNetwork';
 
 /** The capture adapters that store data. Each user's data outlives the services that open it. */
 export function createFakeStorageAdapters(network: TestNetwork) {

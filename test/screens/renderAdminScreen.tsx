@@ -10,10 +10,10 @@ import type { UserProfile } from '@/api';
 import type { AdminRoute } from '@/screens/routeDefinitions';
 import type { AdminStackParams } from '@/screens/routes';
 
-import { createFakeDependencies } from './fakeDependencies';
 import { renderSignedIn } from './renderSignedIn';
-import { buildSession } from './sessions';
-import { createStubApi, type StubResponses } from './stubApi';
+import { buildSession } from '../builders/sessions';
+import { createFakeDependencies } from '../fakes/fakeDependencies';
+import { createStubApi, type StubResponses } from '../fakes/stubApi';
 
 const Stack = createNativeStackNavigator();
 

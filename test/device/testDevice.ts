@@ -11,9 +11,9 @@ import { openSurveyorServices, type SurveyorServices } from '@/services/surveyor
 import { listPendingItems } from '@/services/sync/pendingItems';
 import type { SyncTrigger } from '@/services/sync/syncEngine';
 
-import { RECORD_FIELDS } from './builders';
-import { createFakeStorageAdapters } from './fakeStorageAdapters';
 import { type RequestHandler, TestNetwork } from './testNetwork';
+import { RECORD_FIELDS } from '../builders/surveys';
+import { createFakeStorageAdapters } from '../fakes/fakeStorageAdapters';
 
 export interface TestAccount {
   user: { id: string };

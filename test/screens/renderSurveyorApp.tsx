@@ -5,12 +5,12 @@ import { readSetting } from '@/core/database/settingsTable';
 import { SurveyorNavigator } from '@/navigation/SurveyorNavigator';
 import type { SurveyorStackParams } from '@/screens/routes';
 
-import { FakeServer } from './fake-server/fakeServer';
-import { createFakeCaptureAdapters } from './fakeCaptureAdapters';
-import { createFakeDependencies } from './fakeDependencies';
 import { renderSignedIn } from './renderSignedIn';
-import { buildSession } from './sessions';
-import { dropRequest, TestNetwork } from './testNetwork';
+import { buildSession } from '../builders/sessions';
+import { dropRequest, TestNetwork } from '../device/testNetwork';
+import { FakeServer } from '../fake-server/fakeServer';
+import { createFakeCaptureAdapters } from '../fakes/fakeCaptureAdapters';
+import { createFakeDependencies } from '../fakes/fakeDependencies';
 
 /** A device's adapters and stored data. Rendering the same device again is an app restart. */
 export function createSurveyorDevice(server = new FakeServer()) {

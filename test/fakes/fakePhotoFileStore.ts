@@ -4,7 +4,7 @@ import type {
   SourceImage,
 } from '@/core/device/captureAdapters';
 
-import type { TestNetwork } from './testNetwork';
+import type { TestNetwork } from '../device/testNetwork';
 
 const ONE_PIXEL_JPEG = Buffer.from(
   '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAP//////////////////////////////////////////////////////////////////////////////////////wAALCAABAAEBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAAP/EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AP//Z',

@@ -9,7 +9,7 @@ import type {
 } from '@/core/device/captureAdapters';
 
 import { createFakeStorageAdapters } from './fakeStorageAdapters';
-import type { TestNetwork } from './testNetwork';
+import type { TestNetwork } from '../device/testNetwork';
 
 /** Every permission is granted. A test overrides a result with the jest.fn methods. */
 export function createFakeCaptureAdapters(network: TestNetwork) {
