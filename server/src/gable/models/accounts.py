@@ -23,7 +23,8 @@ class User(Base):
     org_id: Mapped[OrganisationId] = mapped_column(index=True)
     auth_id: Mapped[str] = mapped_column(unique=True, default=lambda: uuid4().hex)
     email: Mapped[str] = mapped_column(unique=True)
-    display_name: Mapped[str]
+    # The index lets PostgreSQL read surveys in surveyor order.
+    display_name: Mapped[str] = mapped_column(index=True)
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[InsertTime]
