@@ -58,12 +58,23 @@ it('sends the filter when every matching survey is selected', async () => {
   ]);
 });
 
+it('does not take a blank date as a request to remove due dates', async () => {
+  await renderList();
+  await pressButton('Select all 120');
+  await pressButton('Reschedule');
+
+  await pressButton('Set due date');
+
+  expect(await screen.findByText('Enter a date, or tick No due date.')).toBeOnTheScreen();
+});
+
 it('shows why a bulk change was refused', async () => {
   const { api } = await renderList();
   const message = 'This survey has already been approved.';
   api.responses['PATCH /surveys/bulk'] = new ErrorReply(409, { code: 'invalid_state', message });
   await userEvent.press(screen.getByRole('checkbox', { name: 'Select 14 Alder Close, Leeds' }));
   await pressButton('Reschedule');
+  await userEvent.press(screen.getByRole('checkbox', { name: 'No due date' }));
 
   await pressButton('Remove due date');
 
