@@ -57,9 +57,15 @@ export function UrgencyBadge({ urgency }: { urgency: HazardUrgency }): ReactElem
   return <Badge label={HAZARD_URGENCY_LABELS[urgency]} tone={URGENCY_TONES[urgency]} />;
 }
 
-export function DueDateBadge({ dueDate }: { dueDate: string }): ReactElement {
+interface DueDateBadgeProps {
+  dueDate: string;
+  /** A survey that is not open is never late. */
+  isOpen?: boolean;
+}
+
+export function DueDateBadge({ dueDate, isOpen = true }: DueDateBadgeProps): ReactElement {
   const overdueDayCount = differenceInCalendarDays(useCurrentTime(), parseISO(dueDate));
-  if (overdueDayCount > 0) {
+  if (isOpen && overdueDayCount > 0) {
     return (
       <Badge
         label={`${formatCount(overdueDayCount, 'day')} overdue`}
@@ -68,7 +74,7 @@ export function DueDateBadge({ dueDate }: { dueDate: string }): ReactElement {
       />
     );
   }
-  if (overdueDayCount === 0) {
+  if (isOpen && overdueDayCount === 0) {
     return <Badge label="Due today" tone="warning" icon="clock-outline" />;
   }
   return <Badge label={`Due ${formatDate(dueDate, 'dayMonth')}`} icon="calendar" />;

@@ -35,6 +35,15 @@ describe('My surveys', () => {
     expect(screen.getByText('14 Alder Close')).toBeOnTheScreen();
   });
 
+  it('shows the past due date of a completed survey without calling it overdue', async () => {
+    const { device } = createDeviceWithSurvey({ status: 'completed', dueDate: '2020-01-15' });
+    await renderSurveyorApp(device);
+
+    await pressTab('Completed, 1');
+
+    expect(screen.getByText('Due 15 Jan')).toBeOnTheScreen();
+  });
+
   it('shows the number of no-access visits', async () => {
     const { device, server, surveyId } = createDeviceWithSurvey();
     server.addRecord(surveyId, 'no_access_visit');

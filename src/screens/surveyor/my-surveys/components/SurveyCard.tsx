@@ -54,8 +54,8 @@ export const SurveyCard = memo(function SurveyCard({
       <Row align="flex-start">
         <Row wrap flex={1}>
           {isVisible ? <StatusBadge status={status} /> : <Badge label="Reassigned or cancelled" />}
-          {dueDate !== null && getReadOnlyReason(survey) === null && (
-            <DueDateBadge dueDate={dueDate} />
+          {dueDate !== null && (
+            <DueDateBadge dueDate={dueDate} isOpen={getReadOnlyReason(survey) === null} />
           )}
           {noAccessCount > 0 && <Badge label={`No access × ${noAccessCount}`} icon="door-closed" />}
           {hasLargeText && syncBadge}
