@@ -21,3 +21,12 @@ export function enterText(page: Page, name: string, text: string) {
 export function waitForText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
+
+/** Waits for the list's scroll animation, which a click by Playwright would otherwise interrupt. */
+export async function openNextElement(page: Page) {
+  const scrollEnd = page.evaluate(
+    () => new Promise<void>((resolve) => addEventListener('scrollend', () => resolve(), true)),
+  );
+  await pressButton(page, 'Next element');
+  await scrollEnd;
+}

@@ -1,8 +1,8 @@
 import { followLink, openAdminPage } from '../../support/adminActions';
-import { pressButton } from '../../support/controls';
+import { pressButton, waitForText } from '../../support/controls';
 import { chooseCsvFile } from '../../support/spreadsheets';
 import { test } from '../fixtures';
-import { captureDialog, captureMainPage, captureText, captureView } from './captureDashboard';
+import { captureDialog, captureMainPage, captureText } from './captureDashboard';
 
 const RATE_LINES = [
   'Document Code,Short Description,UOM,SOR Rate',
@@ -27,7 +27,7 @@ test('the active rates', async ({ demoAdminPage: page }) => {
 test('a rate import', async ({ organisation, adminPage: page }) => {
   await organisation.activateRateSet();
   await openAdminPage(page, '/rates/import');
-  await captureView(page, 'rate-import');
+  await captureMainPage(page, 'rate-import');
 
   await chooseCsvFile(page, RATE_LINES);
   await page.getByText('rows ready').waitFor();
@@ -36,7 +36,7 @@ test('a rate import', async ({ organisation, adminPage: page }) => {
   await pressButton(page, 'Save as draft');
   await page.waitForURL('/dashboard/rates');
   await followLink(page, 'Upload');
-  await captureView(page, 'rate-set-draft');
+  await captureMainPage(page, 'rate-set-draft');
   await captureDialog(page, 'Activate', 'rate-set-activate');
   await captureDialog(page, 'Discard draft', 'rate-set-discard');
 });
@@ -50,11 +50,12 @@ test('an unreadable file', async ({ adminPage: page }) => {
 test('a property import', async ({ organisation, adminPage: page }) => {
   await organisation.createProperty({ reference: 'P-1' });
   await openAdminPage(page, '/properties/import');
-  await captureView(page, 'property-import');
+  await captureMainPage(page, 'property-import');
 
   await chooseCsvFile(page, PROPERTY_LINES);
   await page.getByRole('checkbox', { name: 'Update existing properties' }).check();
-  await captureText(page, 'will be updated', 'property-import-preview');
+  await waitForText(page, 'will be updated');
+  await captureMainPage(page, 'property-import-preview');
 
   await pressButton(page, 'Import 2 properties');
   await captureText(page, 'Import finished', 'property-import-finished');

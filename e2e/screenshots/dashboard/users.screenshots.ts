@@ -37,7 +37,7 @@ test('users', async ({ demoAdminPage: page }) => {
 
 test('account and navigation drawer', async ({ demoAdminPage: page }) => {
   await openAdminPage(page, '/account');
-  await captureView(page, 'account');
+  await captureMainPage(page, 'account');
 
   await page.setViewportSize({ width: 820, height: 1180 });
   await page.getByRole('tab', { name: 'More' }).click();

@@ -6,7 +6,7 @@ import {
   openSurvey,
   scrollToText,
 } from './steps';
-import { enterText, pressButton, pressTile } from '../../support/controls';
+import { enterText, openNextElement, pressButton, pressTile } from '../../support/controls';
 import { setDeviceSwitch } from '../../support/devToolbar';
 import { test } from '../fixtures';
 
@@ -16,10 +16,10 @@ test('elements', async ({ demoSurveyorPage: page }) => {
   await pressButton(page, 'Start');
   await captureScreen(page, 'elements-ungraded', 'Remaining life');
   await pressTile(page, '2 Fair');
-  await pressButton(page, 'Next element');
+  await openNextElement(page);
   await pressTile(page, '1 Good');
   await pressButton(page, 'Use suggested life');
-  await pressButton(page, 'Next element');
+  await openNextElement(page);
   await pressButton(page, /^Not present$/);
   await captureScreen(page, 'elements-not-present', 'Marked as not present');
   await pressTile(page, '3 Poor');

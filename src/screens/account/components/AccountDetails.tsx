@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/domain/formatting';
 import { ROLE_LABELS } from '@/domain/labels';
 import { useActiveSession } from '@/hooks/useActiveSession';
-import { radii, space, tones } from '@/theme/tokens';
+import { breakpoints, radii, space, tones } from '@/theme/tokens';
 
 import { SignOutDialog } from './SignOutDialog';
 
@@ -65,7 +65,7 @@ export function AccountDetails({ signOutWarning }: { signOutWarning?: string }):
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: 688 },
+  column: { maxWidth: breakpoints.sideRail },
   profile: { alignItems: 'center', paddingVertical: space.xxl },
   avatar: {
     width: 80,

@@ -24,7 +24,9 @@ function NameCell({ user }: CellProps): ReactElement {
   return (
     <Stack gap="none">
       <Text weight="medium">{isCurrentUser ? `${user.displayName} (you)` : user.displayName}</Text>
-      <Text tone="neutral">{user.email}</Text>
+      <Text tone="neutral" numberOfLines={1}>
+        {user.email}
+      </Text>
     </Stack>
   );
 }
@@ -54,13 +56,7 @@ function OpenSurveysLink({ user }: CellProps): ReactElement {
 
 export function buildUserColumns(onAction: (action: UserAction) => void): Column<UserSummary>[] {
   return [
-    {
-      title: 'Name',
-      flex: 3,
-      minWidth: 200,
-      sortKey: 'name',
-      renderCell: (user) => <NameCell user={user} />,
-    },
+    { title: 'Name', flex: 3, sortKey: 'name', renderCell: (user) => <NameCell user={user} /> },
     { title: 'Role', minWidth: 88, sortKey: 'role', renderCell: ({ role }) => ROLE_LABELS[role] },
     { title: 'Status', width: 88, renderCell: (user) => <UserStatusBadge user={user} /> },
     {
@@ -78,7 +74,6 @@ export function buildUserColumns(onAction: (action: UserAction) => void): Column
     {
       title: 'Last sync',
       flex: 1.5,
-      minWidth: 48,
       sortKey: 'lastSyncedAt',
       renderCell: ({ role, lastSyncedAt }) =>
         lastSyncedAt ? formatDate(lastSyncedAt, 'dateTime') : role === 'surveyor' && 'Never',
