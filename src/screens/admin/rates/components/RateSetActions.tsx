@@ -9,6 +9,8 @@ import { formatCount } from '@/domain/formatting';
 import { useApiClient } from '@/hooks/useActiveSession';
 import { useSnackbar } from '@/hooks/useSnackbar';
 
+import { getDeletionKey } from '../hooks/useRateItems';
+
 interface RateSetActionsProps {
   /** A set that is not active. */
   rateSet: RateSetSummary;
@@ -30,6 +32,9 @@ export function RateSetActions({ rateSet, onDiscarded }: RateSetActionsProps): R
   });
   const deletion = useMutation({
     ...deleteRateSetMutation(),
+    mutationKey: getDeletionKey(rateSet.id),
+    // Back to this page then fetches again, and shows that the set is gone.
+    gcTime: 0,
     onSuccess: () => {
       showMessage('Draft discarded');
       onDiscarded();

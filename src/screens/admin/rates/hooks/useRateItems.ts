@@ -1,4 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutationState,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { output } from 'zod';
 
 import type { RateItemPage } from '@/api';
@@ -16,12 +21,19 @@ interface RateItems {
   query: UseQueryResult<RateItemPage, unknown>;
 }
 
+export function getDeletionKey(rateSetId: string): string[] {
+  return ['deleteRateSet', rateSetId];
+}
+
 export function useRateItems(rateSetId: string): RateItems {
   const client = useApiClient();
   const list = useListParams(querySchema);
+  const deletions = useMutationState({ filters: { mutationKey: getDeletionKey(rateSetId) } });
   const query = useQuery({
     ...listRateItemsOptions({ client, path: { id: rateSetId }, query: list.query }),
     placeholderData: keepPreviousData,
+    // A deletion's live update can arrive before its response, and a refetch would answer 404.
+    enabled: deletions.every(({ status }) => status === 'error'),
   });
   return { list, query };
 }
