@@ -11,18 +11,20 @@ from gable.core.errors import TooLargeError
 from gable.core.garbage_collection import reduce_collection_frequency
 
 MAX_MEMORY_BYTES = 2**30
-TIMEOUT_SECONDS = 120
+PARSE_TIMEOUT_SECONDS = 120
 
 ResultT = TypeVar("ResultT")
 
 
-async def run_parser(parse: Callable[[], ResultT]) -> ResultT:
+async def run_parser(
+    parse: Callable[[], ResultT], *, timeout_seconds: int = PARSE_TIMEOUT_SECONDS
+) -> ResultT:
     try:
-        with fail_after(TIMEOUT_SECONDS):
+        with fail_after(timeout_seconds):
             return await to_process.run_sync(call_with_memory_limit, parse, cancellable=True)
     # A failed allocation in python-calamine aborts the process instead of raising MemoryError.
     except (BrokenWorkerProcess, MemoryError, TimeoutError) as error:
-        limit = f"{TIMEOUT_SECONDS} seconds" if type(error) is TimeoutError else "1 GB of memory"
+        limit = f"{timeout_seconds} seconds" if type(error) is TimeoutError else "1 GB of memory"
         raise TooLargeError(
             "file_too_complex",
             f"This file needs more than the limit of {limit}. "
