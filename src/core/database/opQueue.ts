@@ -15,7 +15,7 @@ async function selectOps(
   parameters: SqlValue[] = [],
 ): Promise<QueuedOp[]> {
   // One JSON value is much faster to read than a row for each op.
-  const [row] = await connection.getAllAsync<{ document: string }>(
+  const rows = await connection.getAllAsync<{ document: string }>(
     `SELECT json_group_array(json_object(
        'id', id, 'surveyId', survey_id, 'entity', entity, 'entityId', entity_id, 'op', op,
        'payload', json(payload), 'createdAt', created_at,
@@ -24,7 +24,7 @@ async function selectOps(
      FROM sync_ops WHERE ${condition}`,
     parameters,
   );
-  return JSON.parse(row!.document);
+  return rows.flatMap((row) => JSON.parse(row.document));
 }
 
 export function selectAllOps(connection: SqlConnection): Promise<QueuedOp[]> {
