@@ -25,6 +25,13 @@ test('bulk changes', async ({ demoAdminPage: page }) => {
   await captureDialog(page, 'Reassign', 'surveys-reassign');
   await captureDialog(page, 'Reschedule', 'surveys-reschedule');
   await captureDialog(page, 'Cancel selected surveys', 'surveys-cancel');
+
+  await pressButton(page, 'Reschedule');
+  await pressButton(page, 'Set due date');
+  await captureDialogError(page, 'surveys-reschedule-invalid');
+  await page.getByRole('textbox', { name: 'Due date' }).fill('15/01/2027');
+  await page.getByRole('checkbox', { name: 'No due date' }).check();
+  await captureText(page, 'Remove due date', 'surveys-reschedule-no-date');
 });
 
 test('new survey', async ({ demoAdminPage: page }) => {

@@ -87,7 +87,11 @@ test('hazards', async ({ demoSurveyorPage: page }) => {
   await page.goto('/my-surveys');
   await openSurvey(page, 'To do', 'Flat 114');
   await captureScreen(page, 'overview-unsaved-form', 'A hazard is not saved yet.');
+  await pressButton(page, 'Complete');
+  await captureScreen(page, 'complete-unsaved-form', 'to fix first');
+  await pressButton(page, /^Back$/);
   await pressButton(page, 'Finish hazard');
+  await captureScreen(page, 'hazard-restored', 'Phone the office now.');
   await pressButton(page, 'Save hazard');
   await pressButton(page, 'Hazards 1');
   await captureScreen(page, 'hazards', 'Hazard saved');
