@@ -4,7 +4,7 @@ import type { RecordReference } from './surveyRecords';
 /** The records whose form has a Save button. */
 export type EditorEntity = 'repair_line' | 'hazard' | 'no_access_visit';
 
-/** A form's input before Save. It outlives the app's process, and never syncs. */
+/** A form's input before Save. It persists across restarts, and never syncs. */
 export interface FormDraft extends RecordReference<EditorEntity> {
   /** Not validated. */
   values: object;

@@ -9,6 +9,7 @@ from gable.core.clock import get_current_time
 from gable.models.enums import SurveyEventKind
 from gable.models.surveys import SurveyEvent
 
+# A Core statement, because the ORM splits a bulk insert wherever op_id is None.
 INSERT_EVENT = SurveyEvent.metadata.tables[SurveyEvent.__tablename__].insert()
 
 

@@ -88,6 +88,6 @@ async def enable_plan_reuse(session: AsyncSession) -> None:
 async def enable_index_plan_reuse(session: AsyncSession) -> None:
     """Call this in a transaction that finds every row by its key, so statements are planned once.
 
-    Sequential scans are disabled, because a plan made for a small table outlasts its growth.
+    Sequential scans are disabled, because a cached plan is reused after its table has grown.
     """
     await execute_constant(session, SET_INDEX_PLAN_REUSE)

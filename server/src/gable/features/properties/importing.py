@@ -18,7 +18,7 @@ from gable.features.properties.service import lock_references, publish_property_
 from gable.models.properties import Property
 from gable.spreadsheets.identifiers import build_identifier_key
 from gable.spreadsheets.schemas import ImportSource
-from gable.spreadsheets.worker import PARSE_TIMEOUT_SECONDS, run_parser
+from gable.spreadsheets.worker import PARSE_TIMEOUT_SECONDS, run_in_worker_process
 
 # The dashboard waits 300 seconds for the response.
 WRITE_TIMEOUT_SECONDS = 280
@@ -32,7 +32,7 @@ async def import_properties(
     database_url: str, *, org_id: UUID, source: ImportSource, update_existing: bool
 ) -> PropertyImportReport:
     """The worker process also writes the rows, so that they never enter the server's memory."""
-    return await run_parser(
+    return await run_in_worker_process(
         partial(run_import, database_url, org_id, source, update_existing),
         timeout_seconds=PARSE_TIMEOUT_SECONDS if source.dry_run else WRITE_TIMEOUT_SECONDS,
     )

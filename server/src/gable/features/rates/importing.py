@@ -14,7 +14,7 @@ from gable.models.rates import RateItem, RateSet
 from gable.spreadsheets.identifiers import build_identifier_key
 from gable.spreadsheets.pipeline import MAX_PREVIEW_ROW_COUNT
 from gable.spreadsheets.schemas import ImportSource
-from gable.spreadsheets.worker import run_parser
+from gable.spreadsheets.worker import run_in_worker_process
 
 
 async def import_rate_set(
@@ -25,7 +25,9 @@ async def import_rate_set(
     name: str,
     adjustment_percent: str,
 ) -> RateImportReport:
-    report, rates = await run_parser(partial(parse_rates, source, Fraction(adjustment_percent)))
+    report, rates = await run_in_worker_process(
+        partial(parse_rates, source, Fraction(adjustment_percent))
+    )
     current_rates = await load_active_rates(session, org_id=org_id)
     rate_set = None
     if rates and not source.dry_run:
